@@ -1,0 +1,2 @@
+export { parseAmount } from './money.js';
+export { soberDays } from './runs.js';
