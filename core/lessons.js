@@ -1,0 +1,80 @@
+import { ROLES } from './account.js';
+import { foldText } from './text.js';
+
+export const AUDIENCES = /** @type {const} */ ([...ROLES, 'all']);
+
+/** @typedef {(typeof AUDIENCES)[number]} Audience */
+
+/**
+ * @typedef {object} Picture
+ * @property {string} url A path on our own server. Its content never changes.
+ * @property {number} width
+ * @property {number} height
+ */
+
+/**
+ * What every account may know of a lesson.
+ * @typedef {object} LessonSummary
+ * @property {string} id
+ * @property {string} title
+ * @property {string | null} summary
+ * @property {Audience} audience
+ * @property {string} topic
+ * @property {boolean} premium
+ * @property {boolean} locked Premium, and the account that asked is not.
+ * @property {number} readingMinutes
+ * @property {string | null} coverUrl
+ * @property {string[]} imageUrls Only the cover while the lesson is locked.
+ * @property {string} publishedAt
+ * @property {string} updatedAt
+ */
+
+/** @typedef {LessonSummary & { bodyMarkdown: string, pictures: Picture[] }} Lesson */
+
+/** Slower than an average reader, because ours are often tired. */
+const WORDS_A_MINUTE = 180;
+
+/** @param {string} text */
+export function countWords(text) {
+  return text.split(/\s+/).filter((word) => /[\p{L}\p{N}]/u.test(word)).length;
+}
+
+/** @param {string} text */
+export function readingMinutes(text) {
+  return Math.max(1, Math.round(countWords(text) / WORDS_A_MINUTE));
+}
+
+/**
+ * Only web pages open from a lesson. Any other scheme could run a script or start another app.
+ * @param {string} url
+ */
+export function isWebLink(url) {
+  return /^https?:\/\/[^\s/]/i.test(url);
+}
+
+/**
+ * A lesson for `all` belongs to every audience. A null filter lets everything through.
+ * @template {{ audience: Audience, topic: string }} Item
+ * @param {Item[]} lessons
+ * @param {{ audience?: Audience | null, topic?: string | null }} filter
+ */
+export function filterLessons(lessons, { audience, topic }) {
+  return lessons.filter(
+    (lesson) =>
+      (!audience || lesson.audience === audience || lesson.audience === 'all') &&
+      (!topic || foldText(lesson.topic) === foldText(topic)),
+  );
+}
+
+/**
+ * Each topic once, in the order and spelling of its first lesson.
+ * @param {{ topic: string }[]} lessons
+ */
+export function topicsOf(lessons) {
+  /** @type {Map<string, string>} */
+  const topics = new Map();
+  for (const { topic } of lessons) {
+    if (!topics.has(foldText(topic))) topics.set(foldText(topic), topic);
+  }
+  return [...topics.values()];
+}
