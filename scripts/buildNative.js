@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { root, script, ScriptError } from './support/commands.js';
 import { expoExport } from './support/expoExport.js';
+import { installIfStale } from './support/install.js';
 
 /** The first eight bytes of every Hermes bytecode file, little-endian. */
 const HERMES_MAGIC = 0x1f1903c103bc1fc6n;
@@ -10,6 +11,7 @@ const platforms = ['ios', 'android'];
 const folder = join(root, 'dist', 'native');
 
 await script(async () => {
+  await installIfStale();
   await expoExport(platforms, folder);
   const { fileMetadata } = JSON.parse(await readFile(join(folder, 'metadata.json'), 'utf8'));
   for (const platform of platforms) {
