@@ -1,0 +1,59 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Heart from 'lucide-react-native/icons/heart';
+import Info from 'lucide-react-native/icons/info';
+import { View } from 'react-native';
+import { makeStyles, radius, space } from '../Theme/index.js';
+import { Button } from './Button.js';
+import { useAnnouncement } from './controls/useAnnouncement.js';
+import { Icon } from './Icon.js';
+import { Row } from './Row.js';
+import { Text } from './Text.js';
+
+const ICONS = { info: Info, care: Heart, danger: CircleAlert };
+
+/**
+ * Draws nothing without a title or message, so a form's `error` can be passed as it is.
+ * @param {{
+ *   tone?: keyof typeof ICONS,
+ *   title?: string,
+ *   message?: string | null,
+ *   action?: import('./Button.js').Action | null,
+ *   icon?: import('./Icon.js').Glyph,
+ *   children?: import('react').ReactNode,
+ * }} props
+ */
+export function Banner({ tone = 'info', title, message, action, icon = ICONS[tone], children }) {
+  const styles = useStyles();
+  const danger = tone === 'danger';
+  useAnnouncement(danger ? message : null);
+  if (!title && !message) return null;
+  return (
+    <View role={danger ? 'alert' : undefined} style={[styles.banner, styles[tone]]}>
+      <Icon icon={icon} tone={danger ? 'danger' : 'primary'} />
+      <View style={styles.words}>
+        {title ? <Text variant="subheading">{title}</Text> : null}
+        {message ? <Text variant="small">{message}</Text> : null}
+        {children}
+        {action && (
+          <Row>
+            <Button kind="secondary" small {...action} />
+          </Row>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  banner: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.lg,
+  },
+  words: { flex: 1, gap: space.xs },
+  info: { backgroundColor: colors.soft },
+  care: { backgroundColor: colors.care },
+  danger: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.danger },
+}));

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../Theme/index.js';
+import { Button } from './Button.js';
+import { IconDisc } from './IconDisc.js';
+import { Stack } from './Stack.js';
+import { Text } from './Text.js';
+
+/**
+ * @param {{
+ *   icon: import('./Icon.js').Glyph,
+ *   title: string,
+ *   message?: string | null,
+ *   action?: import('./Button.js').Action | null,
+ * }} props
+ */
+export function EmptyState({ icon, title, message, action }) {
+  return (
+    <Stack align="center" style={styles.state}>
+      <IconDisc icon={icon} size={64} />
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text tone="muted" align="center">
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button kind="secondary" {...action} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { paddingVertical: space.xxl, paddingHorizontal: space.sm },
+});

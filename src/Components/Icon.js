@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+import { useTheme } from '../Theme/index.js';
+
+/** @typedef {import('lucide-react-native').LucideIcon} Glyph */
+
+/**
+ * Decoration only: the text or label beside it carries the meaning.
+ * @param {{ icon: Glyph, size?: number, tone?: import('./Text.js').Tone }} props
+ */
+export function Icon({ icon: Drawing, size = 20, tone = 'primary' }) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Drawing size={size} color={colors[tone]} />
+    </View>
+  );
+}

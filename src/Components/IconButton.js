@@ -1,0 +1,43 @@
+import { makeStyles, radius, size } from '../Theme/index.js';
+import { Icon } from './Icon.js';
+import { Touchable } from './Touchable.js';
+import { useOneAtATime } from './useOneAtATime.js';
+
+/**
+ * @param {{
+ *   icon: import('./Icon.js').Glyph,
+ *   label: string,
+ *   onPress: () => unknown,
+ *   kind?: 'quiet' | 'primary',
+ *   tone?: import('./Text.js').Tone,
+ *   disabled?: boolean,
+ *   style?: import('react-native').StyleProp<import('react-native').ViewStyle>,
+ * }} props
+ */
+export function IconButton({ icon, label, onPress, kind, tone = 'muted', disabled, style }) {
+  const styles = useStyles();
+  const [press, busy] = useOneAtATime(onPress);
+  const filled = kind === 'primary';
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={press}
+      style={[styles.button, filled && styles.filled, style]}
+    >
+      <Icon icon={icon} size={24} tone={filled ? 'onPrimary' : tone} />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  button: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  filled: { width: size.control, height: size.control, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,76 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useContext } from 'react';
+import { View } from 'react-native';
+import { makeStyles, radius, scaled, size, space } from '../Theme/index.js';
+import { OnCard } from './Card.js';
+import { Icon } from './Icon.js';
+import { IconDisc } from './IconDisc.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/**
+ * One row among others inside a Card, and a card of its own anywhere else.
+ * @param {{
+ *   icon?: import('./Icon.js').Glyph,
+ *   title: string,
+ *   detail?: string | null,
+ *   right?: import('react').ReactNode,
+ *   onPress?: () => unknown,
+ *   tone?: import('./Text.js').Tone,
+ *   accessibilityLabel?: string,
+ * }} props
+ */
+export function ListRow({ icon, title, detail, right, onPress, tone, accessibilityLabel }) {
+  const styles = useStyles();
+  const look = [styles.row, !useContext(OnCard) && styles.alone];
+  const content = (
+    <>
+      {icon && <IconDisc icon={icon} tone={tone} />}
+      <View style={styles.middle}>
+        <View style={styles.words}>
+          <Text variant="subheading" tone={tone}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text variant="small" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {typeof right === 'string' ? <Text tone="muted">{right}</Text> : right}
+      </View>
+      {onPress && <Icon icon={ChevronRight} tone="muted" />}
+    </>
+  );
+  return onPress ? (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={look}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={look}>{content}</View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.control,
+    borderRadius: radius.sm,
+  },
+  alone: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.lg,
+    backgroundColor: colors.card,
+  },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(96) },
+}));

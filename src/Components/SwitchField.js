@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+import { radius, size, space } from '../Theme/index.js';
+import { optionProps } from './controls/access';
+import { Toggle } from './controls/Toggle';
+import { Field } from './Field.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/**
+ * @param {import('./Field.js').FieldProps & {
+ *   value: boolean,
+ *   onChange: (value: boolean) => unknown,
+ *   disabled?: boolean,
+ * }} props
+ */
+export function SwitchField({ value, onChange, disabled, ...field }) {
+  return (
+    <Field {...field} hideLabel style={styles.field}>
+      {(described) => (
+        <Touchable
+          role="switch"
+          aria-checked={value}
+          disabled={disabled}
+          onPress={() => onChange(!value)}
+          style={styles.row}
+          {...optionProps(!disabled)}
+          {...described}
+        >
+          <Text variant="subheading">{field.label}</Text>
+          <Toggle on={value} />
+        </Touchable>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 0 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.md,
+    minHeight: size.touch,
+    borderRadius: radius.sm,
+  },
+});

@@ -1,0 +1,78 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { Platform, View } from 'react-native';
+import { common } from '../Strings/common.js';
+import { makeStyles, radius, size, space } from '../Theme/index.js';
+import { useKeyboardOpen } from './controls/keyboard';
+import { pressTab } from './controls/pressTab.js';
+import { TabStrip } from './controls/TabStrip.js';
+import { CountBadge } from './CountBadge.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+
+/** @import { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs' */
+
+/** @typedef {BottomTabNavigationOptions & { icon?: import('./Icon.js').Glyph, badge?: number }} TabOptions */
+
+/**
+ * Each screen's options give its `title`, `icon` and unread `badge`.
+ * @param {BottomTabBarProps} props
+ */
+export function TabBar({ state, descriptors, navigation, insets }) {
+  const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const hidden = useKeyboardOpen() && Platform.OS === 'android';
+
+  const tabs = state.routes.map(({ key, name }, index) => {
+    /** @type {TabOptions} */
+    const { title = name, icon, badge = 0 } = descriptors[key].options;
+    const active = index === state.index;
+    const tone = active ? 'primary' : 'muted';
+    return {
+      key,
+      label: badge > 0 ? common.withUnread(title, badge) : title,
+      onPress: () => pressTab(navigation, state, index),
+      content: (
+        <>
+          <View aria-hidden>
+            {icon && <Icon icon={icon} size={24} tone={tone} />}
+            <View style={styles.badge}>
+              <CountBadge count={badge} />
+            </View>
+          </View>
+          <Text variant="caption" tone={tone} bold={active}>
+            {title}
+          </Text>
+        </>
+      ),
+    };
+  });
+
+  const { bottom, left, right } = insets;
+  return (
+    <View onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}>
+      {!hidden && (
+        <View
+          role="navigation"
+          style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+        >
+          <TabStrip tabs={tabs} activeIndex={state.index} tabStyle={styles.tab} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    minWidth: size.touch,
+    paddingHorizontal: space.xs + 2,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+  },
+  badge: { position: 'absolute', top: -space.xs, left: space.lg, flexDirection: 'row' },
+}));

@@ -1,0 +1,106 @@
+import { useEffect, useImperativeHandle, useRef } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { countCharacters } from '#core/text.js';
+import { common } from '../Strings/common.js';
+import { formatCount } from '../Strings/formats.js';
+import { scaled, size, useTheme } from '../Theme/index.js';
+import { growing } from './controls/growth';
+import { useInputStyles } from './controls/inputStyles.js';
+import { Field } from './Field.js';
+import { Text } from './Text.js';
+
+/** @import { StyleProp, TextInputProps, ViewStyle } from 'react-native' */
+
+const LINE_HEIGHT = 22;
+
+/**
+ * A multiline field grows with its text from `rows` lines, or with `fill` takes all the room left.
+ * `limit` shows a count and never cuts the text.
+ * @param {import('./Field.js').FieldProps & Omit<TextInputProps, 'value' | 'onChange'> & {
+ *   value: string | null | undefined,
+ *   onChange: (value: string) => void,
+ *   limit?: number,
+ *   rows?: number,
+ *   fill?: boolean,
+ *   containerStyle?: StyleProp<ViewStyle>,
+ *   ref?: import('react').Ref<TextInput | null>,
+ * }} props
+ */
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  focusRequest,
+  value,
+  onChange,
+  limit,
+  multiline,
+  rows = 3,
+  fill,
+  style,
+  containerStyle,
+  ref,
+  ...rest
+}) {
+  const inputStyles = useInputStyles();
+  const { colors } = useTheme();
+  const input = useRef(/** @type {TextInput | null} */ (null));
+  useImperativeHandle(ref, () => input.current, []);
+  useEffect(() => {
+    if (focusRequest) input.current?.focus();
+  }, [focusRequest]);
+
+  const text = value ?? '';
+  const grows = multiline && !fill;
+  return (
+    <Field
+      {...{ label, hideLabel, hint, error, focusRequest }}
+      style={[fill && styles.fill, containerStyle]}
+    >
+      {(described) => (
+        <>
+          <TextInput
+            ref={input}
+            aria-label={label}
+            value={text}
+            onChangeText={onChange}
+            multiline={multiline}
+            placeholderTextColor={colors.muted}
+            cursorColor={colors.primary}
+            {...(grows ? growing : null)}
+            {...described}
+            {...rest}
+            style={[
+              inputStyles.box,
+              inputStyles.text,
+              multiline && styles.multiline,
+              multiline &&
+                rows > 1 && { minHeight: scaled(size.control + (rows - 1) * LINE_HEIGHT) },
+              grows && growing.style,
+              fill && styles.fill,
+              error ? inputStyles.invalid : null,
+              style,
+            ]}
+          />
+          {limit !== undefined && <Count count={countCharacters(text)} limit={limit} />}
+        </>
+      )}
+    </Field>
+  );
+}
+
+/** @param {{ count: number, limit: number }} props */
+function Count({ count, limit }) {
+  const over = count > limit;
+  return (
+    <Text variant="caption" align="right" tone={over ? 'danger' : 'muted'} bold={over}>
+      {common.countOfLimit(formatCount(count), formatCount(limit))}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { textAlignVertical: 'top' },
+  fill: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,114 @@
+import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useContext } from 'react';
+import { View } from 'react-native';
+import { makeStyles, radius, size, space } from '../../Theme/index.js';
+import { OnCard } from '../Card.js';
+import { Icon } from '../Icon.js';
+import { IconDisc } from '../IconDisc.js';
+import { Text } from '../Text.js';
+import { Touchable } from '../Touchable.js';
+import { optionProps } from './access';
+
+/**
+ * @template Value
+ * @typedef {object} Choice
+ * @property {Value} value
+ * @property {string} label
+ * @property {string} [detail] Shown on cards.
+ * @property {import('../Icon.js').Glyph} [icon]
+ * @property {string} [accessibilityLabel]
+ */
+
+/** @typedef {'chips' | 'segments' | 'cards'} Look */
+
+/**
+ * @param {{
+ *   choice: Choice<unknown>,
+ *   role: 'radio' | 'checkbox',
+ *   look: Look,
+ *   checked: boolean,
+ *   tabStop: boolean,
+ *   onPress: () => void,
+ * }} props
+ */
+export function Option({ choice, role, look, checked, tabStop, onPress }) {
+  const styles = useStyles();
+  const onCard = useContext(OnCard);
+  const card = look === 'cards';
+  const tone = checked ? 'onPrimary' : 'text';
+  const icon = checked && role === 'checkbox' ? Check : choice.icon;
+  return (
+    <Touchable
+      role={role}
+      aria-checked={checked}
+      aria-label={choice.accessibilityLabel}
+      onPress={onPress}
+      style={[
+        styles.option,
+        styles[look],
+        onCard && styles.onCard,
+        checked && (card ? styles.outlined : styles.filled),
+      ]}
+      {...optionProps(tabStop)}
+    >
+      {card ? (
+        <>
+          {choice.icon && <IconDisc icon={choice.icon} />}
+          <View style={styles.words}>
+            <Text variant="subheading">{choice.label}</Text>
+            {choice.detail ? (
+              <Text variant="small" tone="muted">
+                {choice.detail}
+              </Text>
+            ) : null}
+          </View>
+          <Icon
+            icon={checked ? CircleCheck : Circle}
+            size={24}
+            tone={checked ? 'primary' : 'muted'}
+          />
+        </>
+      ) : (
+        <>
+          {icon && <Icon icon={icon} size={16} tone={tone} />}
+          <Text tone={tone} bold={look === 'segments'} align="center">
+            {choice.label}
+          </Text>
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: size.touch,
+    minWidth: size.touch,
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  onCard: { backgroundColor: colors.background },
+  chips: { paddingHorizontal: space.lg, borderRadius: radius.xl },
+  segments: { flexGrow: 1, paddingHorizontal: space.md, borderRadius: radius.md },
+  cards: {
+    width: '100%',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.lg,
+  },
+  filled: { backgroundColor: colors.primary, borderColor: colors.primary },
+  outlined: { borderColor: colors.primary },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,42 @@
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
+
+/** What keyboards and screen readers need beyond the props that phones and browsers share. */
+
+/**
+ * Ties a control to its hint and error.
+ * @param {{ id: string, hint?: string, error?: string | null }} field
+ * @returns {object}
+ */
+export function describedProps({ hint, error }) {
+  return { accessibilityHint: error || hint };
+}
+
+/**
+ * Keys for one radio, checkbox, switch or tab. Phones move between them by themselves.
+ * @param {boolean} _tabStop Whether the Tab key stops on it.
+ * @returns {object}
+ */
+export function optionProps(_tabStop) {
+  return {};
+}
+
+/**
+ * @param {string} url
+ * @returns {object}
+ */
+export function linkProps(url) {
+  return { onPress: () => Linking.openURL(url) };
+}
+
+/**
+ * iOS has no live regions, so what appears in one is also spoken.
+ * @param {string} message
+ */
+export function announce(message) {
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** @param {import('react-native').View} view */
+export function focusWithin(view) {
+  AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+}

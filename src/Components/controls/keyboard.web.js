@@ -1,0 +1,25 @@
+import { ScrollView, View } from 'react-native';
+
+/** @import * as Phone from './keyboard.js' */
+
+// A browser resizes or pans the page for its own keyboard, so these only lay out.
+
+/** Focusable, so that a page with nothing to press can still be scrolled with the arrow keys. */
+const SCROLLER = { tabIndex: /** @type {const} */ (0), dataSet: { scroller: true } };
+
+/** @type {typeof Phone.KeyboardArea} */
+export const KeyboardArea = ({ children }) => <>{children}</>;
+
+/** @type {typeof Phone.KeyboardFrame} */
+export const KeyboardFrame = (props) => <View {...props} />;
+
+/** @type {typeof Phone.KeyboardScroll} */
+export const KeyboardScroll = ({ clearance: _clearance, ...rest }) => (
+  <ScrollView {...SCROLLER} {...rest} />
+);
+
+/** @type {typeof Phone.KeyboardFooter} */
+export const KeyboardFooter = ({ below: _below, ...rest }) => <View {...rest} />;
+
+/** @type {typeof Phone.useKeyboardOpen} */
+export const useKeyboardOpen = () => false;

@@ -1,0 +1,27 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  save: 'Save',
+  undo: 'Undo',
+  retry: 'Try again',
+  loading: 'Loading',
+  search: 'Search',
+  choose: 'Choose',
+  noMatches: 'Nothing matches that.',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  notLoaded: 'This could not be loaded',
+  failed: 'That did not work. Please try again.',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'It was nothing you did. What you have saved is still here.',
+  /** @param {string} label */
+  dateOf: (label) => `${label} date`,
+  /** @param {string} label */
+  timeOf: (label) => `${label} time`,
+  /** @param {string} count @param {string} limit */
+  countOfLimit: (count, limit) => `${count} / ${limit}`,
+  /** @param {string} title @param {number} count */
+  withUnread: (title, count) => `${title}, ${count} unread`,
+};
