@@ -72,5 +72,4 @@ for (const scale of [2, 3]) {
   await render(`${splash}/dark@${scale}x.png`, 160 * scale, { fill: 0.9, ink: MINT });
 }
 
-await render('assets/favicon.png', 96, TILE);
 await render('assets/play-store-icon.png', 512, { ...TILE, corner: 0 });
