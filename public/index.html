@@ -55,6 +55,26 @@
       ):focus-visible {
         outline-offset: -2px;
       }
+      ::-webkit-slider-thumb {
+        appearance: none;
+        box-sizing: border-box;
+        width: 28px;
+        height: 28px;
+        border: 0;
+        border-radius: 50%;
+        background: var(--primary);
+        cursor: pointer;
+      }
+      ::-moz-range-thumb {
+        appearance: none;
+        box-sizing: border-box;
+        width: 28px;
+        height: 28px;
+        border: 0;
+        border-radius: 50%;
+        background: var(--primary);
+        cursor: pointer;
+      }
       noscript {
         display: block;
         padding: 1.5rem;

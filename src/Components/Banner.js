@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
 import { View } from 'react-native';
-import { makeStyles, radius, space } from '../Theme/index.js';
+import { makeStyles, radius, scaled, space } from '../Theme/index.js';
 import { Button } from './Button.js';
 import { useAnnouncement } from './controls/useAnnouncement.js';
 import { Icon } from './Icon.js';
@@ -28,8 +28,14 @@ export function Banner({ tone = 'info', title, message, action, icon = ICONS[ton
   useAnnouncement(danger ? message : null);
   if (!title && !message) return null;
   return (
-    <View role={danger ? 'alert' : undefined} style={[styles.banner, styles[tone]]}>
-      <Icon icon={icon} tone={danger ? 'danger' : 'primary'} />
+    <View
+      role={danger ? 'alert' : undefined}
+      aria-live={danger ? 'assertive' : undefined}
+      style={[styles.banner, styles[tone]]}
+    >
+      <View style={styles.icon}>
+        <Icon icon={icon} tone={danger ? 'danger' : 'primary'} />
+      </View>
       <View style={styles.words}>
         {title ? <Text variant="subheading">{title}</Text> : null}
         {message ? <Text variant="small">{message}</Text> : null}
@@ -52,6 +58,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: space.md,
     borderRadius: radius.lg,
   },
+  icon: { height: scaled(20), justifyContent: 'center' },
   words: { flex: 1, gap: space.xs },
   info: { backgroundColor: colors.soft },
   care: { backgroundColor: colors.care },

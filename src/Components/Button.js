@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { makeStyles, radius, size, space, useTheme } from '../Theme/index.js';
 import { Icon } from './Icon.js';
@@ -6,6 +7,8 @@ import { Touchable } from './Touchable.js';
 import { useOneAtATime } from './useOneAtATime.js';
 
 /** @typedef {{ title: string, onPress: () => unknown }} Action */
+
+const SPINNER_DELAY = 150;
 
 const TONES = /** @type {const} */ ({
   primary: 'onPrimary',
@@ -44,6 +47,7 @@ export function Button({
   const { colors } = useTheme();
   const [press, running] = useOneAtATime(onPress);
   const busy = running || busyElsewhere;
+  const spinning = useLasting(busy);
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -53,16 +57,33 @@ export function Button({
       style={[styles.target, small && styles.smallTarget, style]}
     >
       <View style={[styles.face, styles[kind], small && styles.smallFace]}>
-        <View style={[styles.content, busy && styles.faded]}>
+        <View style={[styles.content, spinning && styles.faded]}>
           {icon && <Icon icon={icon} size={small ? 16 : 20} tone={tone} />}
           <Text variant={small ? 'small' : 'body'} tone={tone} align="center" bold>
             {title}
           </Text>
         </View>
-        {busy && <ActivityIndicator aria-hidden color={colors[tone]} style={styles.spinner} />}
+        {spinning && <ActivityIndicator aria-hidden color={colors[tone]} style={styles.spinner} />}
       </View>
     </Touchable>
   );
+}
+
+/**
+ * Most saves end at once, and a spinner for those would only flicker.
+ * @param {boolean} busy
+ */
+function useLasting(busy) {
+  const [lasting, setLasting] = useState(false);
+  useEffect(() => {
+    if (!busy) return;
+    const timer = setTimeout(() => setLasting(true), SPINNER_DELAY);
+    return () => {
+      clearTimeout(timer);
+      setLasting(false);
+    };
+  }, [busy]);
+  return busy && lasting;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

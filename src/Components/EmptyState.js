@@ -25,11 +25,12 @@ export function EmptyState({ icon, title, message, action }) {
           {message}
         </Text>
       ) : null}
-      {action && <Button kind="secondary" {...action} />}
+      {action && <Button kind="secondary" style={styles.action} {...action} />}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  action: { minWidth: 160, marginTop: space.xs },
   state: { paddingVertical: space.xxl, paddingHorizontal: space.sm },
 });

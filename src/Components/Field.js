@@ -1,5 +1,5 @@
 import { useEffect, useId, useRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../Theme/index.js';
 import { describedProps, focusWithin } from './controls/access';
 import { useAnnouncement } from './controls/useAnnouncement.js';
@@ -31,13 +31,24 @@ export function Field({ label, hideLabel, hint, error, focusRequest, children, s
   }, [focusRequest]);
 
   return (
-    <View ref={frame} collapsable={false} style={[{ gap: space.sm }, style]}>
+    <View
+      ref={frame}
+      collapsable={false}
+      style={[styles.field, !hideLabel && styles.spaced, style]}
+    >
       {!hideLabel && <Text variant="subheading">{label}</Text>}
       {children(describedProps({ id, hint, error }))}
       {error || hint ? (
         <Stack gap={space.xs}>
           {error ? (
-            <Text id={`${id}-error`} role="alert" variant="small" tone="danger" bold>
+            <Text
+              id={`${id}-error`}
+              role="alert"
+              aria-live="assertive"
+              variant="small"
+              tone="danger"
+              bold
+            >
               {error}
             </Text>
           ) : null}
@@ -51,3 +62,5 @@ export function Field({ label, hideLabel, hint, error, focusRequest, children, s
     </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: space.sm }, spaced: { marginBottom: space.xs } });

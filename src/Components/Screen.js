@@ -14,11 +14,13 @@ import {
  * @param {{
  *   scroll?: boolean,
  *   footer?: import('react').ReactNode,
+ *   toast?: import('react').ReactNode,
  *   children?: import('react').ReactNode,
  *   style?: import('react-native').StyleProp<import('react-native').ViewStyle>,
  * }} props Without `scroll` it is a flex column, for a list that scrolls by itself.
+ *   A Toast given as `toast` stays in view above the footer.
  */
-export function Screen({ scroll = true, footer, children, style }) {
+export function Screen({ scroll = true, footer, toast, children, style }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
@@ -32,7 +34,10 @@ export function Screen({ scroll = true, footer, children, style }) {
   if (!scroll) {
     return (
       <KeyboardFrame role="main" style={page}>
-        <View style={[styles.content, styles.filling, style]}>{children}</View>
+        <View style={styles.filling}>
+          <View style={[styles.content, styles.filling, style]}>{children}</View>
+          {toast}
+        </View>
         {footerContent}
         <View style={{ height: keyboardOpen ? 0 : bottomInset }} />
       </KeyboardFrame>
@@ -41,12 +46,17 @@ export function Screen({ scroll = true, footer, children, style }) {
 
   return (
     <View role="main" style={page}>
-      <KeyboardScroll
-        clearance={(footer ? footerHeight : 0) + space.xxl}
-        contentContainerStyle={[styles.growing, { paddingBottom: footer ? 0 : bottomInset }]}
-      >
-        <View style={[styles.content, styles.growing, styles.roomBelow, style]}>{children}</View>
-      </KeyboardScroll>
+      <View style={styles.filling}>
+        <KeyboardScroll
+          clearance={(footer ? footerHeight : 0) + space.xxl}
+          contentContainerStyle={[styles.growing, { paddingBottom: footer ? 0 : bottomInset }]}
+        >
+          <View style={[styles.content, styles.growing, styles.roomBelow, style]}>{children}</View>
+        </KeyboardScroll>
+        {toast ? (
+          <View style={[styles.over, { bottom: footer ? 0 : bottomInset }]}>{toast}</View>
+        ) : null}
+      </View>
       {footerContent && (
         <KeyboardFooter
           below={tabBarHeight ?? bottomInset}
@@ -63,7 +73,8 @@ export function Screen({ scroll = true, footer, children, style }) {
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.background },
   ground: { backgroundColor: colors.background },
-  content: { ...column, gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
+  content: { ...column, gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md },
+  over: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   filling: { flex: 1 },
   growing: { flexGrow: 1 },
   roomBelow: { paddingBottom: space.xl },

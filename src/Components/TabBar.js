@@ -2,7 +2,7 @@ import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs
 import { useContext } from 'react';
 import { Platform, View } from 'react-native';
 import { common } from '../Strings/common.js';
-import { makeStyles, radius, size, space } from '../Theme/index.js';
+import { makeStyles, radius, scaled, size, space } from '../Theme/index.js';
 import { useKeyboardOpen } from './controls/keyboard';
 import { pressTab } from './controls/pressTab.js';
 import { TabStrip } from './controls/TabStrip.js';
@@ -70,9 +70,9 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 2,
     minWidth: size.touch,
-    paddingHorizontal: space.xs + 2,
+    paddingHorizontal: scaled(6),
     paddingVertical: space.sm,
     borderRadius: radius.md,
   },
-  badge: { position: 'absolute', top: -space.xs, left: space.lg, flexDirection: 'row' },
+  badge: { position: 'absolute', top: -space.xs, right: -space.sm, flexDirection: 'row' },
 }));

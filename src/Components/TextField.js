@@ -23,7 +23,7 @@ const LINE_HEIGHT = 22;
  *   rows?: number,
  *   fill?: boolean,
  *   containerStyle?: StyleProp<ViewStyle>,
- *   ref?: import('react').Ref<TextInput | null>,
+ *   ref?: import('react').Ref<TextInput>,
  * }} props
  */
 export function TextField({
@@ -46,7 +46,7 @@ export function TextField({
   const inputStyles = useInputStyles();
   const { colors } = useTheme();
   const input = useRef(/** @type {TextInput | null} */ (null));
-  useImperativeHandle(ref, () => input.current, []);
+  useImperativeHandle(ref, () => /** @type {TextInput} */ (input.current), []);
   useEffect(() => {
     if (focusRequest) input.current?.focus();
   }, [focusRequest]);

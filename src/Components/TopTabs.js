@@ -81,6 +81,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomColor: 'transparent',
   },
   underlined: { borderBottomColor: colors.primary },
-  page: { flex: 1, paddingTop: space.xs },
+  page: { flex: 1 },
   hidden: { display: 'none' },
 }));

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useContext } from 'react';
@@ -38,7 +37,6 @@ export function Option({ choice, role, look, checked, tabStop, onPress }) {
   const onCard = useContext(OnCard);
   const card = look === 'cards';
   const tone = checked ? 'onPrimary' : 'text';
-  const icon = checked && role === 'checkbox' ? Check : choice.icon;
   return (
     <Touchable
       role={role}
@@ -72,7 +70,7 @@ export function Option({ choice, role, look, checked, tabStop, onPress }) {
         </>
       ) : (
         <>
-          {icon && <Icon icon={icon} size={16} tone={tone} />}
+          {choice.icon && <Icon icon={choice.icon} size={16} tone={tone} />}
           <Text tone={tone} bold={look === 'segments'} align="center">
             {choice.label}
           </Text>
@@ -98,7 +96,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   onCard: { backgroundColor: colors.background },
   chips: { paddingHorizontal: space.lg, borderRadius: radius.xl },
-  segments: { flexGrow: 1, paddingHorizontal: space.md, borderRadius: radius.md },
+  segments: { flexGrow: 1, paddingHorizontal: space.sm, borderRadius: radius.md },
   cards: {
     width: '100%',
     gap: space.md,

@@ -36,7 +36,7 @@ export function Select({ label, options, value, onChange, placeholder, invalid, 
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const [open, setOpen] = useState(false);
   const shown = options.find((option) => option.value === value)?.label ?? placeholder;
 
@@ -55,7 +55,12 @@ export function Select({ label, options, value, onChange, placeholder, invalid, 
       value={value}
       setValue={(update) => choose(update(value))}
       placeholder={placeholder}
-      props={{ role: 'combobox', 'aria-label': label, 'aria-valuetext': shown, ...described }}
+      props={{
+        accessibilityRole: 'combobox',
+        'aria-label': label,
+        'aria-valuetext': shown,
+        ...described,
+      }}
       style={[inputStyles.box, invalid && inputStyles.invalid]}
       textStyle={inputStyles.text}
       placeholderStyle={styles.placeholder}
@@ -65,7 +70,7 @@ export function Select({ label, options, value, onChange, placeholder, invalid, 
       closeIconContainerStyle={styles.close}
       modalTitle={label}
       modalTitleStyle={inputStyles.text}
-      modalContentContainerStyle={[styles.sheet, { paddingBottom: insets.bottom }]}
+      modalContentContainerStyle={[styles.sheet, { paddingTop: top, paddingBottom: bottom }]}
       searchable={options.length > MOST_WITHOUT_SEARCH}
       searchPlaceholder={common.search}
       searchPlaceholderTextColor={colors.muted}

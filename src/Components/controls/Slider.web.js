@@ -1,8 +1,11 @@
-import { size, useTheme } from '../../Theme/index.js';
+import { size, space, useTheme } from '../../Theme/index.js';
 
 /** @type {typeof import('./Slider.js').Slider} */
 export const Slider = ({ label, min, max, value, onChange, described }) => {
   const { colors } = useTheme();
+  const filled = `${((value - min) / (max - min)) * 100}%`;
+  const track = `linear-gradient(to right, ${colors.primary} ${filled}, ${colors.fieldBorder} ${filled})`;
+  // The thumb can only be styled from a style sheet: see public/index.html.
   return (
     <input
       type="range"
@@ -12,7 +15,13 @@ export const Slider = ({ label, min, max, value, onChange, described }) => {
       max={max}
       value={value}
       onChange={(event) => onChange(event.target.valueAsNumber)}
-      style={{ width: '100%', height: size.touch, margin: 0, accentColor: colors.primary }}
+      style={{
+        width: '100%',
+        height: size.touch,
+        margin: 0,
+        appearance: 'none',
+        background: `${track} center / 100% ${space.xs}px no-repeat`,
+      }}
       {...described}
     />
   );

@@ -32,7 +32,7 @@ export function TabStrip({ tabs, activeIndex, style, tabStyle }) {
       ref={scroller}
       horizontal
       alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
+      persistentScrollbar
       keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.scroller}

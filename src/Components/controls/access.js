@@ -1,6 +1,6 @@
 import { AccessibilityInfo, Linking, Platform } from 'react-native';
 
-/** What keyboards and screen readers need beyond the props that phones and browsers share. */
+// What keyboards and screen readers need beyond the props that phones and browsers share.
 
 /**
  * Ties a control to its hint and error.
