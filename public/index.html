@@ -55,25 +55,20 @@
       ):focus-visible {
         outline-offset: -2px;
       }
+      /* One rule each: a browser drops any rule that names the other's thumb. */
       ::-webkit-slider-thumb {
         appearance: none;
-        box-sizing: border-box;
         width: 28px;
         height: 28px;
-        border: 0;
         border-radius: 50%;
         background: var(--primary);
-        cursor: pointer;
       }
       ::-moz-range-thumb {
-        appearance: none;
-        box-sizing: border-box;
         width: 28px;
         height: 28px;
         border: 0;
         border-radius: 50%;
         background: var(--primary);
-        cursor: pointer;
       }
       noscript {
         display: block;

@@ -49,6 +49,7 @@ export function Select({ label, options, value, onChange, placeholder, invalid, 
   return (
     <DropDownPicker
       listMode="MODAL"
+      dropDownDirection="BOTTOM"
       open={open}
       setOpen={setOpen}
       items={[...options]}
