@@ -35,6 +35,8 @@ export const messages = {
   notARecordType: 'There is no such record type.',
   inFuture: 'That is in the future. Choose a time that has already passed.',
   beforeRunStarted: 'That is before this run started.',
+  notAfterRunStarted: 'Choose a time after this run started.',
+  noDateAndTime: 'Enter a full date and time.',
   afterNewStart: 'That is after the new start.',
   beforeLastRunEnded: 'That is before your previous run ended.',
 };

@@ -5,6 +5,17 @@ export const CURRENCIES = `AED ARS AUD BDT BRL CAD CHF CLP CNY COP CZK DKK EGP E
   IDR ILS INR ISK JPY KES KRW KWD MAD MXN MYR NGN NOK NZD PEN PHP PKR PLN RON RSD RUB SAR SEK SGD
   THB TRY TWD UAH USD VND ZAR`.split(/\s+/);
 
+const EURO_REGIONS = 'AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MT NL PT SI SK'.split(' ');
+
+/**
+ * A first guess at someone's currency. ISO 4217 codes begin with their country's code.
+ * @param {string | null} region
+ */
+export function currencyOfRegion(region) {
+  if (region && EURO_REGIONS.includes(region)) return 'EUR';
+  return CURRENCIES.find((code) => code.slice(0, 2) === region) ?? 'USD';
+}
+
 const SIGN = `(?:[a-z]{0,3}\\p{Sc}|${CURRENCIES.join('|')}|(?:kr|zł|kč|ft|lei|rs|rp|rm|fr|r|руб|円|元|원)\\.?)`;
 const AMOUNT = new RegExp(
   `^(?:${SIGN} ?)?([\\d.,' ]*?\\d[.,]?)(?:(?<=[.,])-)?(?: ?${SIGN})?$`,

@@ -56,9 +56,9 @@ function record(shape) {
 }
 
 /** What is left of a deleted record. */
-export const tombstone = record({ deletedAt: field.instant });
+export const tombstone = record({}).extend({ deletedAt: field.instant });
 
-const profile = record({
+export const profile = record({
   label: field.line(LIMITS.label),
   startAt: field.instant,
   timezone: field.timezone,
