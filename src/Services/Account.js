@@ -1,0 +1,40 @@
+import { accountKeys } from './accountKeys.js';
+import { Api } from './Api.js';
+import { LocalRecords } from './LocalRecords.js';
+import { Shelf } from './Shelf.js';
+import { SyncEngine } from './SyncEngine.js';
+
+/** @import { User } from '#core/account.js' */
+/** @import { Device } from './Device.js' */
+
+/** @typedef {{ token: string, user: User }} Session */
+
+/** The services of the person who is signed in. None of them outlives the session. */
+export class Account {
+  /**
+   * @param {Device} device
+   * @param {Session} session
+   * @param {(code: string) => void} onSessionEnd
+   */
+  constructor(device, session, onSessionEnd) {
+    const { token, user } = session;
+    const keys = accountKeys(user.id);
+    this.session = session;
+    this.api = new Api(device.platform, { token, onSessionEnd });
+    this.local = new LocalRecords(device, user.id);
+    this.engine = new SyncEngine(this.local, this.api, device.clock);
+
+    /** Work that exists only here, such as drafts. It waits for the next sign-in after a 401. */
+    this.kept = new Shelf(device.storage, keys.kept);
+
+    /** Copies of what the server has. */
+    this.cache = new Shelf(device.storage, keys.cache);
+  }
+
+  /** @param {{ keepUnsent: boolean }} options */
+  async close({ keepUnsent }) {
+    this.local.closed = true;
+    await this.cache.close();
+    if (!keepUnsent) await this.kept.close();
+  }
+}

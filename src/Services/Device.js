@@ -1,0 +1,125 @@
+import { derivedId } from '#core/records/ids.js';
+import { accountKeys } from './accountKeys.js';
+import { adoptRecords } from './adoptRecords.js';
+import { Api } from './Api.js';
+import { Clock } from './Clock.js';
+import { Shelf } from './Shelf.js';
+import { removing, Storage } from './Storage.js';
+
+/** @import { SessionEnd, User } from '#core/account.js' */
+/** @import { Platform } from '../Platform/index.js' */
+/** @import { Account, Session } from './Account.js' */
+
+/** @typedef {SessionEnd | 'signed_out'} Ending */
+
+const USER = 'user';
+const TOKEN = 'token';
+
+/**
+ * Where a device notes whose records it kept through a restore, without keeping their address.
+ * @param {User} user
+ */
+const restoredKey = (user) => `restored/${derivedId(user.email ?? user.id)}`;
+
+/** What lasts between sessions: the store, the clock, and who is signed in. */
+export class Device {
+  /** @param {Platform} platform */
+  constructor(platform) {
+    this.platform = platform;
+    this.storage = new Storage(platform.storage);
+    this.preferences = new Shelf(this.storage, 'device/');
+    this.clock = new Clock(platform.wallClock, this.preferences);
+    this.api = new Api(platform);
+  }
+
+  /** @returns {Promise<Session | null>} */
+  open() {
+    return this.platform.windows.exclusive(async () => {
+      const [user, token] = await Promise.all([
+        /** @type {Promise<User | undefined>} */ (this.storage.get(USER)),
+        this.platform.secrets.get(TOKEN),
+        this.storage.checkFormat(),
+        this.clock.load(),
+      ]);
+      if (user && token) return { token, user };
+      if (user) await this.erase(user, 'unauthorized');
+      // A keychain outlives the app, so a token with no user is left from an earlier install.
+      if (token) await this.platform.secrets.remove(TOKEN);
+      return null;
+    });
+  }
+
+  /** @param {Session} session */
+  async signIn({ token, user }) {
+    await this.platform.windows.exclusive(async () => {
+      /** @type {string | undefined} */
+      const formerId = await this.storage.get(restoredKey(user));
+      const adopts = formerId !== undefined && formerId !== user.id;
+      const adopted = adopts ? await adoptRecords(this.storage, formerId, user.id) : {};
+      await this.platform.secrets.set(TOKEN, token);
+      await this.storage.write({ ...adopted, [restoredKey(user)]: null, [USER]: user });
+    });
+    this.platform.windows.announce('session');
+  }
+
+  /** @param {Session} session */
+  saveUser({ token, user }) {
+    return this.whileSignedIn(token, () => this.storage.write({ [USER]: user }));
+  }
+
+  /**
+   * @param {Account} account
+   * @param {Ending} ending
+   */
+  async signOut(account, ending) {
+    const { token, user } = account.session;
+    await account.close({ keepUnsent: ending === 'unauthorized' || ending === 'server_restored' });
+    await this.whileSignedIn(token, async () => {
+      await this.erase(user, ending);
+      await this.platform.secrets.remove(TOKEN);
+    });
+    this.platform.windows.announce('session');
+  }
+
+  /**
+   * Another tab may have signed out, or in as someone else.
+   * @param {string} token
+   * @param {() => Promise<void>} work
+   */
+  whileSignedIn(token, work) {
+    return this.platform.windows.exclusive(async () => {
+      if ((await this.platform.secrets.get(TOKEN)) === token) await work();
+    });
+  }
+
+  /**
+   * An expired session leaves unsent work behind for its owner. After a restore any record may be
+   * the only copy, so all of them stay. Signing out or deleting the account leaves nothing.
+   * @param {User} user
+   * @param {Ending} ending
+   */
+  async erase(user, ending) {
+    const { all, outbox, kept, pages, state } = accountKeys(user.id);
+    const spared = {
+      unauthorized: [outbox, kept],
+      server_restored: [outbox, kept, pages, state],
+      signed_out: [],
+      account_deleted: [],
+    }[ending];
+    const keys = await this.storage.keys(all);
+    await this.storage.write({
+      ...removing(keys.filter((key) => !spared.some((prefix) => key.startsWith(prefix)))),
+      [restoredKey(user)]: ending === 'server_restored' ? user.id : null,
+      [USER]: null,
+    });
+  }
+}
+
+/**
+ * What a 401's code asks of the device. An unknown code gets the choice that loses nothing unsent.
+ * @param {string} code
+ * @returns {SessionEnd}
+ */
+export function sessionEndOf(code) {
+  return code === 'account_deleted' || code === 'server_restored' ? code : 'unauthorized';
+}
