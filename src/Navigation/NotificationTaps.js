@@ -1,0 +1,3 @@
+export function NotificationTaps() {
+  return null;
+}

@@ -1,0 +1,33 @@
+import { computed } from 'mobx';
+import { observer } from 'mobx-react';
+import { useEffect } from 'react';
+import { LockGate } from '../Screens/Lock/LockGate.js';
+import { OpeningScreen } from '../Screens/Welcome/OpeningScreen.js';
+import { AccountContext, useAppStores, useStores } from '../Stores/context.js';
+import { NotificationTaps } from './NotificationTaps.js';
+import { RouteStack } from './RouteStack.js';
+import { stageOf, STAGES } from './stages.js';
+
+const AccountNavigator = observer(function AccountNavigator() {
+  const stores = useStores();
+  const stage = computed(() => stageOf(stores)).get();
+  useEffect(() => stores.start(), [stores]);
+  return (
+    <RouteStack key={stage} routes={STAGES[stage]}>
+      <NotificationTaps />
+    </RouteStack>
+  );
+});
+
+export const RootNavigator = observer(function RootNavigator() {
+  const { opened, error, stores } = useAppStores().session;
+  if (!opened || error) return <OpeningScreen />;
+  if (!stores) return <RouteStack routes={STAGES.signedOut} />;
+  return (
+    <AccountContext.Provider key={stores.account.session.token} value={stores}>
+      <LockGate>
+        <AccountNavigator />
+      </LockGate>
+    </AccountContext.Provider>
+  );
+});

@@ -1,0 +1,4 @@
+/** @import { Route } from './types.js' */
+
+/** @type {Route[]} */
+export const premiumRoutes = [];

@@ -1,0 +1,49 @@
+import {
+  accountRoutes,
+  firstSyncRoute,
+  roleRoute,
+  setupRoute,
+  welcomeRoutes,
+} from './routes/account.js';
+import { helpRoutes, urgeRoutes } from './routes/help.js';
+import { homeRoutes, homeTab } from './routes/home.js';
+import { learnRoutes, learnTab } from './routes/learn.js';
+import { logRoutes, logTabs } from './routes/logs.js';
+import { chatTab, inboxTab, peopleRoutes, supporterHomeTab } from './routes/people.js';
+import { premiumRoutes } from './routes/premium.js';
+import { privacyRoutes } from './routes/privacy.js';
+import { tabsRoute } from './tabsRoute.js';
+
+/** @import { AccountStores } from '../Stores/AccountStores.js' */
+
+const signedInRoutes = [...accountRoutes, ...privacyRoutes, ...helpRoutes];
+const memberRoutes = [...learnRoutes, ...peopleRoutes, ...premiumRoutes, ...signedInRoutes];
+
+/** The screens open to someone at each stage. The last three are the roles. */
+export const STAGES = {
+  signedOut: [...welcomeRoutes, ...helpRoutes],
+  choosingRole: [roleRoute, ...signedInRoutes],
+  firstSync: [firstSyncRoute, ...signedInRoutes],
+  setup: [setupRoute, ...signedInRoutes],
+  recovery: [
+    tabsRoute([homeTab, ...logTabs, learnTab, chatTab]),
+    ...homeRoutes,
+    ...urgeRoutes,
+    ...logRoutes,
+    ...memberRoutes,
+  ],
+  supporter: [tabsRoute([supporterHomeTab, learnTab, chatTab]), ...memberRoutes],
+  therapist: [tabsRoute([inboxTab, learnTab, chatTab]), ...memberRoutes],
+};
+
+/**
+ * Setup appears only after a finished pull finds no profile, so a second device never asks again.
+ * @param {AccountStores} stores
+ * @returns {keyof typeof STAGES}
+ */
+export function stageOf({ me, records, sobriety }) {
+  const { role } = me.user;
+  if (role !== 'recovery') return role ?? 'choosingRole';
+  if (!records.pulled) return 'firstSync';
+  return sobriety.profile ? 'recovery' : 'setup';
+}

@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Settings from 'lucide-react-native/icons/settings';
+import { observer } from 'mobx-react';
+import { IconButton } from '../Components/IconButton.js';
+import { TabBar } from '../Components/TabBar.js';
+import { SyncNotice } from '../Screens/Sync/SyncNotice.js';
+import { useStores } from '../Stores/context.js';
+import { settings } from '../Strings/settings.js';
+import { AppHeader } from './AppHeader.js';
+import { pathsOf } from './linking.js';
+
+/** @import { BottomTabBarProps, BottomTabHeaderProps } from '@react-navigation/bottom-tabs' */
+/** @import { Route, Tab } from './routes/types.js' */
+
+const Tabs = createBottomTabNavigator();
+
+/** @param {BottomTabBarProps} props */
+const tabBar = (props) => <TabBar {...props} />;
+
+/** @param {BottomTabHeaderProps} props */
+function header({ options, route, navigation }) {
+  const isFirst = navigation.getState().routeNames[0] === route.name;
+  return (
+    <>
+      <AppHeader large title={options.title ?? ''}>
+        {isFirst && (
+          <IconButton
+            icon={Settings}
+            label={settings.title}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        )}
+      </AppHeader>
+      <SyncNotice />
+    </>
+  );
+}
+
+/**
+ * One role's tabs, as the first route of its stack.
+ * @param {Tab[]} tabs
+ * @returns {Route}
+ */
+export function tabsRoute(tabs) {
+  const RoleTabs = observer(function RoleTabs() {
+    const stores = useStores();
+    return (
+      <Tabs.Navigator tabBar={tabBar} screenOptions={{ header }} backBehavior="history">
+        {tabs.map(({ name, title, icon, badge, component }) => {
+          const options = { title, icon, badge: badge?.(stores) };
+          return <Tabs.Screen key={name} name={name} component={component} options={options} />;
+        })}
+      </Tabs.Navigator>
+    );
+  });
+  return { name: 'Tabs', title: '', path: '', screens: pathsOf(tabs), component: RoleTabs };
+}

@@ -1,0 +1,3 @@
+export function AfterUseNotice() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** @param {{ text?: string }} _props */
+export function CrisisNotice(_props) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HelpLines() {
+  return null;
+}

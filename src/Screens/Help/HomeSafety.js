@@ -1,0 +1,3 @@
+export function HomeSafety() {
+  return null;
+}

@@ -1,0 +1,35 @@
+import { observer } from 'mobx-react';
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+import { DateTimeField } from '../../Components/DateTimeField.js';
+import { Screen } from '../../Components/Screen.js';
+import { Text } from '../../Components/Text.js';
+import { useForm } from '../../Components/useForm.js';
+import { useStores } from '../../Stores/context.js';
+import { home } from '../../Strings/home.js';
+import { setup } from '../../Strings/setup.js';
+import { useAppNavigation } from '../navigation.js';
+
+const text = home.correct;
+
+export const CorrectDateScreen = observer(function CorrectDateScreen() {
+  const { sobriety, clock } = useStores();
+  const navigation = useAppNavigation();
+  const form = useForm({ startAt: sobriety.profile?.startAt ?? null }, async ({ startAt }) => {
+    await sobriety.correct(startAt);
+    navigation.goBack();
+  });
+  return (
+    <Screen footer={<Button title={text.save} onPress={form.submit} />}>
+      <Text>{text.explanation}</Text>
+      <DateTimeField
+        label={text.start}
+        dateLabel={setup.startDate}
+        timeLabel={setup.startTime}
+        timezone={sobriety.profile?.timezone ?? clock.timezone}
+        {...form.field('startAt')}
+      />
+      <Banner tone="danger" message={form.error} />
+    </Screen>
+  );
+});

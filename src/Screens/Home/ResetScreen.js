@@ -1,0 +1,78 @@
+import Sprout from 'lucide-react-native/icons/sprout';
+import { observer } from 'mobx-react';
+import { messages } from '#core/messages.js';
+import { LIMITS } from '#core/records/types.js';
+import { toIso } from '#core/time.js';
+import { ValidationError } from '#core/validation.js';
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+import { DateTimeField } from '../../Components/DateTimeField.js';
+import { Link } from '../../Components/Link.js';
+import { Screen } from '../../Components/Screen.js';
+import { SwitchField } from '../../Components/SwitchField.js';
+import { TextField } from '../../Components/TextField.js';
+import { useForm } from '../../Components/useForm.js';
+import { useStores } from '../../Stores/context.js';
+import { home } from '../../Strings/home.js';
+import { CrisisNotice } from '../Help/CrisisNotice.js';
+import { useAppNavigation } from '../navigation.js';
+import { ResetAudience } from '../Supporters/ResetAudience.js';
+
+const text = home.reset;
+
+/**
+ * @typedef {object} Values
+ * @property {string | null} newStartAt
+ * @property {boolean} endedEarlier
+ * @property {string | null} endedAt
+ * @property {string} note
+ */
+
+export const ResetScreen = observer(function ResetScreen() {
+  const { sobriety, clock } = useStores();
+  const navigation = useAppNavigation();
+  const form = useForm(
+    /** @returns {Values} */
+    () => {
+      const now = toIso(clock.now());
+      return { newStartAt: now, endedEarlier: false, endedAt: now, note: '' };
+    },
+    async ({ newStartAt, endedEarlier, endedAt, note }) => {
+      if (endedEarlier && !endedAt) throw new ValidationError({ endedAt: messages.noDateAndTime });
+      await sobriety.reset({ newStartAt, endedAt: endedEarlier ? endedAt : null, note });
+      navigation.popTo('Tabs', { screen: 'Home' });
+    },
+  );
+  return (
+    <Screen footer={<Button title={text.confirm} onPress={form.submit} />}>
+      <Banner icon={Sprout} title={text.headline} message={text.kindWords} />
+      <ResetAudience />
+      <Banner tone="danger" message={form.error} />
+      <DateTimeField
+        label={text.newStart}
+        dateLabel={text.newStartDate}
+        timeLabel={text.newStartTime}
+        timezone={clock.timezone}
+        {...form.field('newStartAt')}
+      />
+      <SwitchField
+        label={text.endedEarlier}
+        hint={text.endedEarlierHint}
+        {...form.field('endedEarlier')}
+      />
+      {form.values.endedEarlier && (
+        <DateTimeField
+          label={text.ended}
+          dateLabel={text.endedDate}
+          timeLabel={text.endedTime}
+          timezone={clock.timezone}
+          {...form.field('endedAt')}
+        />
+      )}
+      <TextField label={text.note} multiline limit={LIMITS.note} {...form.field('note')} />
+      <CrisisNotice text={form.values.note} />
+      <Link title={text.mistyped} onPress={() => navigation.replace('CorrectDate')} />
+      <Button title={text.keep} kind="quiet" onPress={navigation.goBack} />
+    </Screen>
+  );
+});

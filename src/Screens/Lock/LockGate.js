@@ -1,0 +1,4 @@
+/** @param {{ children: import('react').ReactNode }} props */
+export function LockGate({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function OperatorLinks() {
+  return null;
+}

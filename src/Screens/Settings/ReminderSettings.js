@@ -1,0 +1,3 @@
+export function ReminderSettings() {
+  return null;
+}

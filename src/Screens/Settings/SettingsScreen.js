@@ -1,0 +1,71 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Globe from 'lucide-react-native/icons/globe';
+import Sprout from 'lucide-react-native/icons/sprout';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { observer } from 'mobx-react';
+import { Card } from '../../Components/Card.js';
+import { ListRow } from '../../Components/ListRow.js';
+import { Screen } from '../../Components/Screen.js';
+import { Section } from '../../Components/Section.js';
+import { useStores } from '../../Stores/context.js';
+import { settings } from '../../Strings/settings.js';
+import { useAppNavigation } from '../navigation.js';
+import { OperatorLinks } from './OperatorLinks.js';
+import { PeopleSettings } from './PeopleSettings.js';
+import { PremiumSettings } from './PremiumSettings.js';
+import { PrivacySettings } from './PrivacySettings.js';
+import { ReminderSettings } from './ReminderSettings.js';
+import { SignOutSettings } from './SignOutSettings.js';
+
+export const SettingsScreen = observer(function SettingsScreen() {
+  const { me, sobriety, records } = useStores();
+  const { navigate } = useAppNavigation();
+  const { role, displayName } = me.user;
+  const profile = role === 'recovery' && records.pulled ? sobriety.profile : undefined;
+  const hasTabs = role === 'recovery' ? profile !== undefined : role !== null;
+  return (
+    <Screen>
+      <Section title={settings.profile}>
+        <Card>
+          <ListRow
+            icon={UserRound}
+            title={settings.name.title}
+            detail={displayName}
+            onPress={() => navigate('Name')}
+          />
+          {profile && (
+            <>
+              <ListRow
+                icon={Sprout}
+                title={settings.counter.row}
+                detail={profile.label}
+                onPress={() => navigate('CounterSettings')}
+              />
+              <ListRow
+                icon={CalendarDays}
+                title={settings.startDate}
+                onPress={() => navigate('Runs')}
+              />
+            </>
+          )}
+          <ListRow
+            icon={Globe}
+            title={settings.helpRegion}
+            detail={settings.helpRegionDetail}
+            onPress={() => navigate('HelpRegion')}
+          />
+        </Card>
+      </Section>
+      {hasTabs && (
+        <>
+          <ReminderSettings />
+          <PeopleSettings />
+          <PremiumSettings />
+        </>
+      )}
+      <PrivacySettings />
+      <SignOutSettings />
+      <OperatorLinks />
+    </Screen>
+  );
+});

@@ -1,0 +1,3 @@
+export function NewLinkNotice() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ResetAudience() {
+  return null;
+}

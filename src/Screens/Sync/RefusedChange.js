@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+import { Card } from '../../Components/Card.js';
+import { ConfirmDialog } from '../../Components/ConfirmDialog.js';
+import { Row } from '../../Components/Row.js';
+import { Text } from '../../Components/Text.js';
+import { useForm } from '../../Components/useForm.js';
+import { useStores } from '../../Stores/context.js';
+import { common } from '../../Strings/common.js';
+import { formatRelativeDayTime } from '../../Strings/formats.js';
+import { sync as text } from '../../Strings/sync.js';
+
+/** @param {{ change: import('../../Services/Replica.js').Pending }} props */
+export function RefusedChange({ change }) {
+  const { sync, clock } = useStores();
+  const [discarding, setDiscarding] = useState(false);
+  const retry = useForm({}, () => sync.resolveRefusal(change, 'retry'));
+  const { type, record, error } = change;
+  return (
+    <Card>
+      <Text variant="subheading">{text.typeNames[type]}</Text>
+      <Text variant="small" tone="muted">
+        {formatRelativeDayTime(record.updatedAt, clock.timezone, clock.locale, clock.now())}
+      </Text>
+      <Text tone="danger">{Object.values(error?.fields ?? {}).join(' ') || error?.message}</Text>
+      <Banner tone="danger" message={retry.error} />
+      <Row wrap>
+        <Button title={common.retry} kind="secondary" small onPress={retry.submit} />
+        <Button
+          title={text.unsent.discard}
+          kind="quiet"
+          tone="danger"
+          small
+          onPress={() => setDiscarding(true)}
+        />
+      </Row>
+      <ConfirmDialog
+        visible={discarding}
+        title={text.unsent.discardTitle}
+        message={text.unsent.discardMessage}
+        confirmTitle={text.unsent.discard}
+        danger
+        onConfirm={() => sync.resolveRefusal(change, 'discard')}
+        onClose={() => setDiscarding(false)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import Mail from 'lucide-react-native/icons/mail';
+import { observer } from 'mobx-react';
+import { useState } from 'react';
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+import { EmptyState } from '../../Components/EmptyState.js';
+import { Screen } from '../../Components/Screen.js';
+import { Text } from '../../Components/Text.js';
+import { TextField } from '../../Components/TextField.js';
+import { useForm } from '../../Components/useForm.js';
+import { useAppStores } from '../../Stores/context.js';
+import { welcome } from '../../Strings/welcome.js';
+import { useAppNavigation } from '../navigation.js';
+
+const text = welcome.code;
+
+export const CodeScreen = observer(function CodeScreen() {
+  const { session } = useAppStores();
+  const navigation = useAppNavigation();
+  const [resent, setResent] = useState(false);
+  const form = useForm({ code: '' }, ({ code }) => session.verifyCode(code));
+  const resend = useForm({}, async () => {
+    setResent(false);
+    await session.requestCode(session.email);
+    setResent(true);
+  });
+
+  if (!session.email) {
+    const action = { title: text.enterAddress, onPress: navigation.goBack };
+    return (
+      <Screen>
+        <EmptyState icon={Mail} title={text.noAddress} action={action} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <Text>{text.sentTo(session.email)}</Text>
+      <TextField
+        label={text.label}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+        {...form.field('code')}
+      />
+      <Banner tone="danger" message={form.error ?? resend.error} />
+      <Banner icon={Mail} message={resent ? text.resent : null} />
+      <Button title={text.signIn} busy={form.busy} onPress={form.submit} />
+      <Button title={text.resend} kind="quiet" onPress={resend.submit} />
+    </Screen>
+  );
+});

@@ -1,0 +1,24 @@
+import { observer } from 'mobx-react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ErrorState } from '../../Components/ErrorState.js';
+import { Screen } from '../../Components/Screen.js';
+import { useAppStores } from '../../Stores/context.js';
+import { welcome } from '../../Strings/welcome.js';
+import { HelpLines } from '../Help/HelpLines.js';
+
+/** Blank for the instant that the store takes to open. If it cannot, help is still in reach. */
+export const OpeningScreen = observer(function OpeningScreen() {
+  const { session } = useAppStores();
+  const { top } = useSafeAreaInsets();
+  if (!session.error) return <Screen scroll={false} />;
+  return (
+    <Screen style={{ paddingTop: top }}>
+      <ErrorState
+        title={welcome.cannotOpen}
+        message={session.error.message}
+        onRetry={session.open}
+      />
+      <HelpLines />
+    </Screen>
+  );
+});

@@ -1,0 +1,112 @@
+import { BadgeStore } from './BadgeStore.js';
+import { ChatStore } from './ChatStore.js';
+import { CheckInStore } from './CheckInStore.js';
+import { CravingStore } from './CravingStore.js';
+import { JournalStore } from './JournalStore.js';
+import { LessonStore } from './LessonStore.js';
+import { LockStore } from './LockStore.js';
+import { MoodStore } from './MoodStore.js';
+import { NotificationStore } from './NotificationStore.js';
+import { PremiumStore } from './PremiumStore.js';
+import { PrivacyStore } from './PrivacyStore.js';
+import { RecordStore } from './RecordStore.js';
+import { SobrietyStore } from './SobrietyStore.js';
+import { SupporterStore } from './SupporterStore.js';
+import { SyncStore } from './SyncStore.js';
+import { TherapistStore } from './TherapistStore.js';
+import { UrgeStore } from './UrgeStore.js';
+import { UserStore } from './UserStore.js';
+
+/** @import { Account } from '../Services/Account.js' */
+/** @import { AppStores } from './AppStores.js' */
+
+/**
+ * One store a feature, for one session. Each is handed this object, and in its constructor says
+ * what it needs done on opening, resuming and closing.
+ */
+export class AccountStores {
+  /** @type {Record<'open' | 'resume', (() => Promise<unknown>)[]> & { close: (() => void)[] }} */
+  hooks = { open: [], resume: [], close: [] };
+
+  /**
+   * @param {AppStores} app
+   * @param {Account} account
+   */
+  constructor(app, account) {
+    this.app = app;
+    this.platform = app.platform;
+    this.clock = app.clock;
+    this.help = app.help;
+    this.session = app.session;
+
+    this.account = account;
+    this.userId = account.session.user.id;
+    this.api = account.api;
+    this.kept = account.kept;
+    this.cache = account.cache;
+
+    this.me = new UserStore(this);
+    this.records = new RecordStore(this);
+    this.sync = new SyncStore(this);
+    this.sobriety = new SobrietyStore(this);
+    this.checkIn = new CheckInStore(this);
+    this.badges = new BadgeStore(this);
+    this.premium = new PremiumStore(this);
+    this.cravings = new CravingStore(this);
+    this.moods = new MoodStore(this);
+    this.journal = new JournalStore(this);
+    this.urge = new UrgeStore(this);
+    this.lessons = new LessonStore(this);
+    this.therapists = new TherapistStore(this);
+    this.supporters = new SupporterStore(this);
+    this.chat = new ChatStore(this);
+    this.notifications = new NotificationStore(this);
+    this.lock = new LockStore(this);
+    this.privacy = new PrivacyStore(this);
+  }
+
+  /**
+   * A small local read that the first screen must wait for. If it fails, the person can retry.
+   * @param {() => Promise<unknown>} read
+   */
+  onOpen(read) {
+    this.hooks.open.push(read);
+  }
+
+  /**
+   * Runs just after the first screen, and again whenever the app comes to the front or the network
+   * returns. It must not reject.
+   * @param {() => Promise<unknown>} refresh
+   */
+  onResume(refresh) {
+    this.hooks.resume.push(refresh);
+  }
+
+  /** @param {() => void} stop */
+  onClose(stop) {
+    this.hooks.close.push(stop);
+  }
+
+  async open() {
+    try {
+      await Promise.all([this.account.local.refresh(), ...this.hooks.open.map((read) => read())]);
+    } catch (error) {
+      this.close();
+      throw error;
+    }
+  }
+
+  /**
+   * Starts the work that the first screen need not wait for.
+   * @returns {() => void} Stops resuming it.
+   */
+  start() {
+    const resume = () => this.hooks.resume.forEach((refresh) => void refresh());
+    resume();
+    return this.platform.lifecycle.onResume(resume);
+  }
+
+  close() {
+    for (const stop of this.hooks.close.splice(0)) stop();
+  }
+}

@@ -1,0 +1,31 @@
+import { Device } from '../Services/Device.js';
+import { ClockStore } from './ClockStore.js';
+import { HelpStore } from './HelpStore.js';
+import { SessionStore } from './SessionStore.js';
+
+/** @import { Platform } from '../Platform/index.js' */
+
+/** The stores that exist whether or not anyone is signed in. */
+export class AppStores {
+  /** @param {Platform} platform */
+  constructor(platform) {
+    this.platform = platform;
+    this.device = new Device(platform);
+    this.clock = new ClockStore(this.device);
+    this.help = new HelpStore(this);
+    this.session = new SessionStore(this);
+  }
+
+  /** @returns {() => void} Stops every timer and listener. */
+  start() {
+    const stopClock = this.clock.start();
+    const reopen = () => void this.session.open();
+    const stopWatching = this.platform.windows.onAnnounce('session', reopen);
+    reopen();
+    return () => {
+      stopClock();
+      stopWatching();
+      this.session.closeStores();
+    };
+  }
+}

@@ -1,0 +1,49 @@
+import { makeAutoObservable } from 'mobx';
+import { dayNumber } from '#core/time.js';
+
+/** @import { Device } from '../Services/Device.js' */
+
+/** The time and place, as values that screens follow. */
+export class ClockStore {
+  /** The corrected time, renewed each second. Read it through a computed value, not in a render. */
+  tick = 0;
+  timezone = 'UTC';
+  locale = 'en';
+
+  /** @param {Device} device */
+  constructor(device) {
+    this.device = device;
+    makeAutoObservable(this, { device: false, now: false }, { autoBind: true });
+    this.readDevice();
+  }
+
+  /** @returns {() => void} Stops the clock. */
+  start() {
+    const timer = setInterval(this.advance, 1000);
+    const stopWatching = this.device.platform.lifecycle.onResume(this.readDevice);
+    return () => {
+      clearInterval(timer);
+      stopWatching();
+    };
+  }
+
+  /** The corrected time at this moment. Reading it does not make a screen follow the clock. */
+  now() {
+    return this.device.clock.now();
+  }
+
+  /** The day number on the person's own calendar. */
+  get today() {
+    return dayNumber(this.tick, this.timezone);
+  }
+
+  advance() {
+    this.tick = this.now();
+  }
+
+  readDevice() {
+    this.timezone = this.device.platform.device.timezone();
+    this.locale = this.device.platform.device.locale();
+    this.advance();
+  }
+}

@@ -1,0 +1,10 @@
+/** @import { AccountStores } from './AccountStores.js' */
+
+export class PremiumStore {
+  active = false;
+
+  /** @param {AccountStores} stores */
+  constructor(stores) {
+    this.stores = stores;
+  }
+}

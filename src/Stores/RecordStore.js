@@ -1,0 +1,159 @@
+import { computed, createAtom, makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { RECORD_TYPES, timeOf } from '#core/records/types.js';
+import { toIso } from '#core/time.js';
+
+/** @import { Records, RecordType, SyncedRecord } from '#core/records/types.js' */
+/** @import { Pending } from '../Services/Replica.js' */
+/** @import { Edit } from '../Services/stageEdit.js' */
+/** @import { AccountStores } from './AccountStores.js' */
+
+/**
+ * @template T
+ * @param {(type: RecordType) => T} make
+ */
+function perType(make) {
+  return /** @type {Record<RecordType, T>} */ (
+    Object.fromEntries(RECORD_TYPES.map((type) => [type, make(type)]))
+  );
+}
+
+/** The person's synced records, as screens read and write them. It works the same offline. */
+export class RecordStore {
+  /** Whether this device has ever received everything. Until then, "none" may mean "not yet". */
+  pulled = false;
+
+  /** Logs load just after the first screen. Until then their lists are incomplete, not empty. */
+  logsLoaded = false;
+
+  /** @type {Pending[]} */
+  unsent = [];
+
+  /** @param {AccountStores} stores */
+  constructor(stores) {
+    this.stores = stores;
+    this.local = stores.account.local;
+    this.atoms = perType((type) => createAtom(type));
+    this.lists = perType((type) => computed(() => this.newestFirst(type)));
+    makeAutoObservable(this, {
+      stores: false,
+      local: false,
+      atoms: false,
+      lists: false,
+      unsent: observableRef,
+    });
+    this.local.onChange = (types) => this.follow(types);
+  }
+
+  /** @param {readonly RecordType[]} types */
+  follow(types) {
+    const { state, logsLoaded, outbox } = this.local.replica;
+    runInAction(() => {
+      this.pulled = state.pulled;
+      this.logsLoaded = logsLoaded;
+      this.unsent = [...outbox.values()];
+      for (const type of types) this.atoms[type].reportChanged();
+      this.stores.clock.advance();
+    });
+  }
+
+  /** @param {RecordType} type */
+  newestFirst(type) {
+    return this.all(type)
+      .filter((record) => !record.deletedAt)
+      .sort((a, b) => {
+        const [first, second] = [timeOf(type, a), timeOf(type, b)];
+        return (first === second ? a.id < b.id : first < second) ? 1 : -1;
+      });
+  }
+
+  /**
+   * Every record of a type, deleted ones too, in no set order.
+   * @param {RecordType} type
+   */
+  all(type) {
+    this.atoms[type].reportObserved();
+    return this.local.replica.all(type);
+  }
+
+  /**
+   * Live records, newest first. A record keeps its identity until it changes.
+   * @template {RecordType} T
+   * @param {T} type
+   */
+  list(type) {
+    return /** @type {readonly Records[T][]} */ (/** @type {unknown} */ (this.lists[type].get()));
+  }
+
+  /**
+   * @template {RecordType} T
+   * @param {T} type
+   * @param {string} id
+   */
+  get(type, id) {
+    this.atoms[type].reportObserved();
+    const record = this.local.replica.find(type, id);
+    return /** @type {Records[T] | undefined} */ (record?.deletedAt ? undefined : record);
+  }
+
+  /**
+   * Why the server refused a record's latest change, if it did.
+   * @param {RecordType} type
+   * @param {string} id
+   */
+  refusalOf(type, id) {
+    return this.refused.find((change) => change.type === type && change.record.id === id)?.error;
+  }
+
+  get refused() {
+    return this.unsent.filter((change) => change.error);
+  }
+
+  /**
+   * Adds a record, or with `fields.id` changes those fields of one. It resolves once the change is
+   * on the device, and throws a ValidationError or StorageError if it is not.
+   * @template {RecordType} T
+   * @param {T} type
+   * @param {{ [Name in keyof Records[T]]?: Records[T][Name] | null }} fields
+   * @param {{ from?: SyncedRecord }} [options] `from` is the version that an editor opened.
+   */
+  async save(type, fields, { from } = {}) {
+    const [record] = await this.saveAll([{ type, fields, from }]);
+    return /** @type {Records[T]} */ (record);
+  }
+
+  /**
+   * Saves all of the edits or none.
+   * @param {Edit[]} edits
+   */
+  async saveAll(edits) {
+    const records = await this.local.save(edits);
+    void this.stores.sync.now();
+    return records;
+  }
+
+  /**
+   * @param {RecordType} type
+   * @param {string} id
+   * @returns {Edit}
+   */
+  deletion(type, id) {
+    return { type, fields: { id, deletedAt: toIso(this.stores.clock.now()) } };
+  }
+
+  /**
+   * @param {RecordType} type
+   * @param {string} id
+   */
+  async remove(type, id) {
+    await this.saveAll([this.deletion(type, id)]);
+  }
+
+  /**
+   * Undoes a removal.
+   * @param {RecordType} type
+   * @param {SyncedRecord} record As it was before.
+   */
+  async restore(type, record) {
+    await this.saveAll([{ type, fields: record, from: record }]);
+  }
+}

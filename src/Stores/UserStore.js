@@ -1,0 +1,54 @@
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { userPatch } from '#core/account.js';
+import { validate } from '#core/validation.js';
+
+/** @import { User, UserPatch } from '#core/account.js' */
+/** @import { AccountStores } from './AccountStores.js' */
+
+/** The signed-in person. Changing them needs a connection. */
+export class UserStore {
+  /** @param {AccountStores} stores */
+  constructor(stores) {
+    this.stores = stores;
+    this.user = stores.account.session.user;
+    this.turn = 0;
+    makeAutoObservable(this, { stores: false, turn: false, user: observableRef });
+    stores.onResume(() => this.followDevice());
+  }
+
+  /** @param {UserPatch} patch */
+  update(patch) {
+    return this.ask('PATCH', validate(userPatch, patch));
+  }
+
+  /** Reminders go by the timezone of the device last opened. Offline, the next resume will do. */
+  async followDevice() {
+    const { timezone, locale } = this.stores.clock;
+    try {
+      await this.ask('GET');
+      if (this.user.timezone !== timezone || this.user.locale !== locale) {
+        await this.update({ timezone, locale });
+      }
+    } catch {
+      return;
+    }
+  }
+
+  /**
+   * @param {'GET' | 'PATCH'} method
+   * @param {UserPatch} [patch]
+   */
+  async ask(method, patch) {
+    const { api, account, app } = this.stores;
+    const turn = this.turn;
+    /** @type {{ user: User }} */
+    const { user } = await api.request(method, '/v1/me', patch);
+    if (patch) this.turn += 1;
+    else if (turn !== this.turn) return;
+    if (JSON.stringify(user) === JSON.stringify(this.user)) return;
+    runInAction(() => {
+      this.user = user;
+    });
+    await app.device.saveUser({ token: account.session.token, user });
+  }
+}

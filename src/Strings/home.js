@@ -1,0 +1,71 @@
+import { nounFor, plural } from './formats.js';
+
+const days = plural('day');
+const hours = plural('hour');
+const minutes = plural('minute');
+
+export const home = {
+  title: 'Home',
+  /** @param {string} label */
+  freeFrom: (label) => `Free from ${label}`,
+  /** @param {number} count */
+  dayUnit: (count) => nounFor(count, 'day'),
+  /** @param {{ hours: number, minutes: number }} time */
+  firstDay: (time) => `${hours(time.hours)}, ${minutes(time.minutes)}`,
+  /** @param {string} when */
+  since: (when) => `since ${when}`,
+  days,
+  moneySaved: 'Money saved',
+  longestRun: 'Longest run',
+  /** @type {(count: number, locale: string) => string} */
+  inTotal: (count, locale) => `${days(count, locale)} in total`,
+  checkIn: {
+    done: 'Checked in today',
+    notYet: 'Not checked in yet today',
+    invitation: 'Any mood, craving, journal entry or lesson counts.',
+    /** @type {(count: number, locale: string) => string} */
+    inARow: (count, locale) => `${days(count, locale)} in a row`,
+  },
+  craving: 'I have a craving',
+  reset: {
+    title: 'Reset date',
+    headline: 'Starting again takes courage',
+    kindWords:
+      'A slip does not undo what you have done. Your badges, your longest run and your total days all stay.',
+    newStart: 'When does your new run start?',
+    newStartDate: 'New start date',
+    newStartTime: 'New start time',
+    endedEarlier: 'My last run ended before that',
+    endedEarlierHint: 'The time in between will not count as sober days.',
+    ended: 'When did it end?',
+    endedDate: 'End date',
+    endedTime: 'End time',
+    note: 'Anything you want to remember? (optional)',
+    confirm: 'Reset my date',
+    keep: 'Keep my date',
+    mistyped: 'Only mistyped it? Correct the date',
+    doneTitle: 'Your new run has started',
+    doneMessage: 'Coming back is the part that counts. Everything you earned is still yours.',
+    undo: 'Undo reset',
+  },
+  correct: {
+    title: 'Correct date',
+    explanation:
+      'Use this if you entered the wrong date. No reset is logged, and your milestone badges follow the corrected date.',
+    start: 'When did this run really start?',
+    save: 'Save date',
+  },
+  runs: {
+    title: 'Your runs',
+    totalDays: 'Total sober days',
+    current: 'This run',
+    past: 'Past runs',
+    none: 'This is your first run.',
+    /** @type {(from: string, to: string) => string} */
+    span: (from, to) => `${from} to ${to}`,
+    undoLast: 'Undo last reset',
+    undoTitle: 'Undo the last reset?',
+    /** @param {string} when */
+    undoMessage: (when) => `Your counter goes back to counting from ${when}, as one unbroken run.`,
+  },
+};

@@ -1,0 +1,27 @@
+export const setup = {
+  title: 'Your counter',
+  intro: 'Only you can see this, and you can change any of it later.',
+  label: 'What are you staying free from?',
+  labelPlaceholder: 'Alcohol, gambling, nicotine…',
+  start: 'When did you start?',
+  startDate: 'Start date',
+  startTime: 'Start time',
+  dailyCost: 'Daily cost (optional)',
+  dailyCostHint: 'Roughly what it cost you each day, to show what you save.',
+  currency: 'Currency',
+  reminder: 'Daily check-in reminder',
+  kinds: 'Which of these apply? (optional)',
+  kindsHint: 'This only decides which safety advice you see.',
+  /** @type {Record<import('#core/records/types.js').SubstanceKind, string>} */
+  kindNames: {
+    alcohol: 'Alcohol',
+    sedatives: 'Sedatives or GHB',
+    opioids: 'Opioids',
+    stimulants: 'Stimulants',
+    cannabis: 'Cannabis',
+    nicotine: 'Nicotine',
+    behaviour: 'Gambling or another habit',
+    other: 'Something else',
+  },
+  save: 'Start counting',
+};
