@@ -14,6 +14,10 @@ const unusedImports = [
 
 const config = getDefaultConfig(__dirname);
 
+// Settings are written into the code as it is compiled, so a changed one must miss the cache.
+const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+if (settings.length > 0) config.cacheVersion = JSON.stringify(settings.sort());
+
 config.resolver.resolveRequest = (context, moduleName, platform) => {
   const origin = context.originModulePath.replaceAll('\\', '/');
   const unused = unusedImports.some(

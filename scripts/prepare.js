@@ -4,7 +4,7 @@ import { script } from './support/commands.js';
 import { installIfStale } from './support/install.js';
 import { buildWebIfStale } from './support/webBuild.js';
 
-// npm sets this only on a package that it is fetching or packing.
+// npm sets this when it fetches or packs a package, and not for the project's own install.
 if (process.env.npm_package_resolved) {
   await script(async () => {
     await installIfStale();

@@ -11,7 +11,7 @@ import { filesAt } from './files.js';
 const folder = join(root, 'dist', 'web');
 const stampFile = join(root, 'dist', 'web.stamp');
 const sources =
-  /^(src|core|assets|public|index\.js|package(-lock)?\.json|app\..+|(babel|metro)\..+)$/;
+  /^(src|core|assets|public|index\.js|package(-lock)?\.json|(app|babel|metro)\..+|\.env.*)$/;
 
 const brotli = promisify(zlib.brotliCompress);
 const gzip = promisify(zlib.gzip);
