@@ -4,6 +4,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 const unusedImports = [
   // Sixty translations of zod's messages. English is imported on its own.
   { from: 'zod', module: /\/locales\/index\.c?js$/ },
+  // Turning schemas into code or JSON and back. Parsing needs none of it.
+  { from: 'zod', module: /\/(compile|serialize|deserialize|from-json-schema)\.c?js$/ },
   // Optional for gesture-handler, and larger than React and React Native for Web together.
   {
     from: 'react-native-gesture-handler',
