@@ -1,0 +1,2 @@
+/** @param {import('commander').Command} _admin */
+export function therapistsCommands(_admin) {}

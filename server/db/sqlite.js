@@ -1,0 +1,100 @@
+import { chmodSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+
+/** @import { DatabaseConnection, SqliteDatabase } from 'kysely' */
+/** @import { Database } from './index.js' */
+
+export const SQLITE_FILE = 'sobriety.sqlite';
+const STATEMENTS_KEPT = 500;
+
+class ImmediateDriver extends SqliteDriver {
+  /**
+   * A transaction that takes the write lock late fails at once if another process wrote first.
+   * @override
+   * @param {DatabaseConnection} connection
+   */
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+class TransactionalAdapter extends SqliteAdapter {
+  /**
+   * Migrations then hold the write lock, so two processes starting together run each one once.
+   * @override
+   */
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+/**
+ * @param {Sqlite.Database} sqlite
+ * @returns {SqliteDatabase}
+ */
+function withStatementCache(sqlite) {
+  /** @type {Map<string, Sqlite.Statement>} */
+  const statements = new Map();
+  return {
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+    close: () => sqlite.close(),
+    prepare(text) {
+      if (statements.size > STATEMENTS_KEPT) statements.clear();
+      const statement = statements.get(text) ?? sqlite.prepare(text);
+      statements.set(text, statement);
+      return statement;
+    },
+  };
+}
+
+/** @param {string} folder */
+function privateFile(folder) {
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  // A folder that already holds other things is not ours to close.
+  if (readdirSync(folder).length === 0) chmodSync(folder, 0o700);
+  const file = join(folder, SQLITE_FILE);
+  try {
+    // SQLite gives its write-ahead log the mode of this file.
+    writeFileSync(file, '', { flag: 'wx', mode: 0o600 });
+  } catch (error) {
+    if (/** @type {NodeJS.ErrnoException} */ (error).code !== 'EEXIST') throw error;
+  }
+  return file;
+}
+
+/**
+ * @param {string} folder
+ * @returns {Database}
+ */
+export function openSqlite(folder) {
+  const sqlite = new Sqlite(privateFile(folder));
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+  sqlite.pragma('secure_delete = ON');
+
+  const config = { database: withStatementCache(sqlite) };
+  const dialect = Object.assign(new SqliteDialect(config), {
+    createDriver: () => new ImmediateDriver(config),
+    createAdapter: () => new TransactionalAdapter(),
+  });
+  const db = new Kysely({ dialect });
+  return {
+    db,
+    engine: 'sqlite',
+    rowsOf(columns, rows) {
+      const names = Object.keys(columns);
+      const picks = names.map((name, index) => `value ->> ${index} as "${name}"`).join();
+      const values = JSON.stringify(rows.map((row) => names.map((name) => row[name])));
+      return sql`(select ${sql.raw(picks)} from jsonb_each(${values}))`;
+    },
+    async scrub() {
+      await sql`pragma wal_checkpoint(truncate)`.execute(db);
+    },
+    close: () => db.destroy(),
+  };
+}

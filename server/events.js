@@ -1,0 +1,131 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY, toIso } from '#core/time.js';
+
+/** @import { Kysely } from 'kysely' */
+/** @import { Logger } from 'pino' */
+/** @import { Db } from './db/index.js' */
+
+/**
+ * @typedef {object} Tables
+ * @property {{ seq: number, topic: string, payload: string, createdAt: string }} events
+ * @property {{ seq: number }} event_counter
+ */
+
+const POLL_INTERVAL = 250;
+
+/**
+ * Tells every running server, this one included, that something changed. Events are rows, so a
+ * node that lost the database catches up when it returns. They hold ids, never anyone's text.
+ */
+export class EventBus {
+  /** @type {Kysely<Tables>} */
+  #db;
+  #now;
+  #log;
+  /** @type {Map<string, ((payload: never) => unknown)[]>} */
+  #handlers = new Map();
+
+  /**
+   * @param {Db} db
+   * @param {() => number} now
+   * @param {Logger} log
+   */
+  constructor(db, now, log) {
+    this.#db = db;
+    this.#now = now;
+    this.#log = log;
+  }
+
+  /**
+   * @template Payload
+   * @param {string} topic
+   * @param {(payload: Payload) => unknown} handler
+   */
+  on(topic, handler) {
+    this.#handlers.set(topic, [...(this.#handlers.get(topic) ?? []), handler]);
+  }
+
+  /**
+   * @param {string} topic
+   * @param {object} payload
+   * @param {Db} [transaction] Given one, the event is sent only if it commits. Publish last in it.
+   * @returns {Promise<void>}
+   */
+  async publish(topic, payload, transaction) {
+    if (!transaction) {
+      return this.#db.transaction().execute((trx) => this.publish(topic, payload, trx));
+    }
+    /** @type {Kysely<Tables>} */
+    const trx = transaction;
+    // The counter's row lock makes events commit in the order of their numbers, so none is skipped.
+    const { seq } = await trx
+      .updateTable('event_counter')
+      .set((eb) => ({ seq: eb('seq', '+', 1) }))
+      .returning('seq')
+      .executeTakeFirstOrThrow();
+    await trx
+      .insertInto('events')
+      .values({ seq, topic, payload: JSON.stringify(payload), createdAt: toIso(this.#now()) })
+      .execute();
+  }
+
+  /** Delivers events from now on. Returns the function that stops it. */
+  async listen() {
+    let { seq } = await this.#db.selectFrom('event_counter').selectAll().executeTakeFirstOrThrow();
+    const stopper = new AbortController();
+    const { signal } = stopper;
+    const polling = (async () => {
+      while (await sleep(POLL_INTERVAL, true, { signal }).catch(() => false)) {
+        for (const event of await this.#after(seq)) {
+          seq = event.seq;
+          await this.#deliver(event);
+        }
+      }
+    })();
+    return () => {
+      stopper.abort();
+      return polling;
+    };
+  }
+
+  /** @param {number} seq */
+  #after(seq) {
+    return this.#db
+      .selectFrom('events')
+      .selectAll()
+      .where('seq', '>', seq)
+      .orderBy('seq')
+      .execute()
+      .catch((err) => {
+        this.#log.debug({ err }, 'events could not be read; the next poll catches up');
+        return [];
+      });
+  }
+
+  /** @param {Tables['events']} event */
+  async #deliver({ topic, payload }) {
+    for (const handler of this.#handlers.get(topic) ?? []) {
+      try {
+        await handler(/** @type {never} */ (JSON.parse(payload)));
+      } catch (err) {
+        this.#log.error({ err, topic }, 'an event handler failed');
+      }
+    }
+  }
+
+  /**
+   * Removes the events that name an id, for an account being erased.
+   * @param {Kysely<Tables>} trx
+   * @param {string} id
+   */
+  async forget(trx, id) {
+    await trx.deleteFrom('events').where('payload', 'like', `%${id}%`).execute();
+  }
+
+  async sweep() {
+    await this.#db
+      .deleteFrom('events')
+      .where('createdAt', '<', toIso(this.#now() - DAY))
+      .execute();
+  }
+}

@@ -1,0 +1,17 @@
+import type { Session } from './modules/accounts/index.js';
+import type { Realtime } from './realtime/Realtime.js';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    realtime: Realtime;
+  }
+  interface FastifyRequest {
+    /** Set on every route that is not public. */
+    session: Session;
+    user: Session['user'];
+  }
+  interface FastifyContextConfig {
+    /** Lets a route be called without a session. */
+    public?: boolean;
+  }
+}

@@ -1,0 +1,74 @@
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
+import swagger from '@fastify/swagger';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+/** @import * as Http from 'fastify' */
+/** @import { ZodTypeProvider } from 'fastify-type-provider-zod' */
+/** @import { Context } from '../context.js' */
+
+/**
+ * Fastify, with requests and answers typed by their zod schemas.
+ * @typedef {Http.FastifyInstance<Http.RawServerDefault, Http.RawRequestDefaultExpression,
+ *   Http.RawReplyDefaultExpression, Http.FastifyBaseLogger, ZodTypeProvider>} Api
+ */
+
+const HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
+
+const refusal = z
+  .object({
+    error: z.object({
+      code: z.string(),
+      message: z.string(),
+      fields: z.record(z.string(), z.string()).optional(),
+    }),
+  })
+  .describe('A refusal. Invalid input is 422, with a reason for each field.');
+
+/** @type {Http.FastifyPluginAsync} */
+const describeApi = async (app) => {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Sobriety Recovery Tracker', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform({ schema, ...rest }) {
+      const response = { ...(schema?.response ?? { '2xx': z.unknown() }), '4xx': refusal };
+      const security = rest.route.config?.public ? [] : [{ session: [] }];
+      return jsonSchemaTransform({ ...rest, schema: { ...schema, response, security } });
+    },
+  });
+  app.get('/v1/openapi.json', { config: { public: true } }, () => app.swagger());
+};
+
+/**
+ * Every module's routes. Each needs a session unless its config says `public: true`.
+ * @type {Http.FastifyPluginAsync<{ context: Context }>}
+ */
+export const api = async (app, { context }) => {
+  app.decorateRequest('session');
+  app.decorateRequest('user');
+  app.addHook('onRequest', async (request, reply) => {
+    reply.headers(HEADERS);
+    if (request.routeOptions.config.public) return;
+    const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+    request.session = await context.services.accounts.sessions.authenticate(token);
+    request.user = request.session.user;
+  });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 16 * 1024,
+    zlibOptions: { level: constants.Z_BEST_SPEED },
+    globalDecompression: false,
+  });
+  await describeApi(app, {});
+  for (const { routes } of context.modules) {
+    if (routes) await app.register(async (scope) => routes(scope.withTypeProvider(), context));
+  }
+};

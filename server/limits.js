@@ -1,0 +1,79 @@
+import { sql } from 'kysely';
+import { toIso, toMillis } from '#core/time.js';
+import { ApiError } from './errors.js';
+import { hashOf } from './hash.js';
+
+/** @import { Kysely } from 'kysely' */
+/** @import { Db } from './db/index.js' */
+
+/** @typedef {{ rate_limits: { key: string, used: number, expiresAt: string } }} Tables */
+
+/**
+ * At most `most` uses in `per` milliseconds, counted from the first.
+ * @typedef {{ name: string, most: number, per: number }} Limit
+ */
+
+/** @param {number} seconds */
+function inWords(seconds) {
+  if (seconds <= 60) return 'a minute';
+  if (seconds <= 90 * 60) return `${Math.ceil(seconds / 60)} minutes`;
+  return `${Math.ceil(seconds / 3600)} hours`;
+}
+
+/** Counts in the database, so a limit holds across nodes and restarts. */
+export class RateLimiter {
+  /** @type {Kysely<Tables>} */
+  #db;
+  #now;
+
+  /**
+   * @param {Db} db
+   * @param {() => number} now
+   */
+  constructor(db, now) {
+    this.#db = db;
+    this.#now = now;
+  }
+
+  /**
+   * Counts one use. Call it before the work, so that requests made at once cannot beat the count.
+   * @param {Limit} limit
+   * @param {string[]} who
+   * @throws {ApiError} 429, once the limit is passed.
+   */
+  async take({ name, most, per }, ...who) {
+    const now = this.#now();
+    const lapsed = sql`rate_limits."expiresAt" <= ${toIso(now)}`;
+    const { used, expiresAt } = await this.#db
+      .insertInto('rate_limits')
+      .values({ key: hashOf(name, ...who), used: 1, expiresAt: toIso(now + per) })
+      .onConflict((conflict) =>
+        conflict.column('key').doUpdateSet({
+          used: sql`case when ${lapsed} then 1 else rate_limits.used + 1 end`,
+          expiresAt: sql`case when ${lapsed} then excluded."expiresAt" else rate_limits."expiresAt" end`,
+        }),
+      )
+      .returning(['used', 'expiresAt'])
+      .executeTakeFirstOrThrow();
+    if (used <= most) return;
+    const retryAfter = Math.ceil((toMillis(expiresAt) - now) / 1000);
+    const message = `That is too many tries for now. Try again in ${inWords(retryAfter)}.`;
+    throw new ApiError(429, 'rate_limited', message, { retryAfter });
+  }
+
+  /**
+   * Starts the count again.
+   * @param {Limit} limit
+   * @param {string[]} who
+   */
+  async clear({ name }, ...who) {
+    await this.#db
+      .deleteFrom('rate_limits')
+      .where('key', '=', hashOf(name, ...who))
+      .execute();
+  }
+
+  async sweep() {
+    await this.#db.deleteFrom('rate_limits').where('expiresAt', '<=', toIso(this.#now())).execute();
+  }
+}

@@ -1,0 +1,27 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { adminCommand } from './admin/index.js';
+import { printable } from './admin/output.js';
+
+const program = new Command('sobriety')
+  .description('The Sobriety Recovery Tracker server and its staff console.')
+  .showHelpAfterError('Add --help to see how this command is used.');
+
+program
+  .command('serve')
+  .description('run the server, with settings from the environment')
+  .action(async () => {
+    // Loaded here so that staff commands start without the HTTP stack.
+    const { serve } = await import('./serve.js');
+    await serve(process.env);
+  });
+
+adminCommand(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  const reason = error instanceof Error ? error.message : String(error);
+  console.error(reason.split('\n').map(printable).join('\n'));
+  process.exit(1);
+}

@@ -1,0 +1,22 @@
+/** @import { User } from '#core/account.js' */
+
+/** @typedef {Omit<User, 'acceptsRoomRules'> & { acceptsRoomRules: number, suspendedAt: string | null }} UserRow */
+
+/**
+ * A session's id is the hash of its token.
+ * @typedef {object} Tables
+ * @property {UserRow} users
+ * @property {{ id: string, userId: string, expiresAt: string }} sessions
+ * @property {{ id: string }} deleted_sessions
+ * @property {{ emailHash: string, codeHash: string, clientHash: string, position: number,
+ *   expiresAt: string }} sign_in_codes
+ */
+
+/**
+ * @param {UserRow} row
+ * @returns {User}
+ */
+export function toUser({ id, email, role, displayName, createdAt, timezone, locale, ...row }) {
+  const acceptsRoomRules = row.acceptsRoomRules === 1;
+  return { id, email, role, displayName, createdAt, timezone, locale, acceptsRoomRules };
+}

@@ -1,0 +1,171 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { naturalId } from '#core/records/ids.js';
+import { readRecord } from '#core/records/readRecord.js';
+import { MAX_CHANGES_PER_SYNC } from '#core/sync/protocol.js';
+import { nextStamp } from '#core/sync/stamps.js';
+import { toIso } from '#core/time.js';
+import { groupCommit } from '../../db/groupCommit.js';
+import { ApiError, notFound } from '../../errors.js';
+import { sessionEnded } from '../accounts/index.js';
+import { pull } from './pull.js';
+import { liveRows, readRows } from './queries.js';
+import { readChange } from './readChange.js';
+import { writeGroup } from './writeGroup.js';
+
+/** @import { User } from '#core/account.js' */
+/** @import { Records, RecordType, SyncedRecord } from '#core/records/types.js' */
+/** @import { Change } from '#core/sync/protocol.js' */
+/** @import { Context } from '../../context.js' */
+/** @import { Session } from '../accounts/index.js' */
+/** @import { Outcome, Push } from './writeGroup.js' */
+
+const STREAMED_AT_ONCE = 500;
+
+export class Sync {
+  #context;
+  /** @type {(push: Push) => Promise<Outcome | null>} */
+  #commit = groupCommit((/** @type {Push[]} */ pushes) => writeGroup(this.#context, pushes), {
+    most: MAX_CHANGES_PER_SYNC,
+    weigh: ({ changes }) => changes.length,
+  });
+
+  /** @param {Context} context */
+  constructor(context) {
+    this.#context = context;
+  }
+
+  /**
+   * Pushes, then pulls.
+   * @param {Session} session
+   * @param {{ cursor: string | null, changes: unknown[] }} request
+   * @returns {Promise<string>} A SyncResponse as JSON, built without parsing the stored records.
+   */
+  async exchange(session, request) {
+    const { db, now } = this.#context;
+    const owner = this.#owner(session.user);
+    const read = request.changes.map((input) => readChange(input, owner));
+    const valid = read.filter((entry) => 'record' in entry);
+    const pushed = valid.length > 0 ? await this.#write(owner.userId, valid) : null;
+
+    let settled = 0;
+    const results = read.map((entry) =>
+      'record' in entry ? { id: entry.record.id, status: pushed?.statuses[settled++] } : entry,
+    );
+    const { changes, ...page } = await pull(db, session, request.cursor, pushed);
+    const rest = JSON.stringify({ results, ...page, serverTime: toIso(now()) });
+    return `{"changes":[${changes}],${rest.slice(1)}`;
+  }
+
+  /**
+   * Creates or replaces one record. Its id and stamp are made here when it brings none.
+   * @param {User} user
+   * @param {RecordType} type
+   * @param {Record<string, unknown>} fields
+   */
+  async save(user, type, fields) {
+    const owner = this.#owner(user);
+    const id = fields.id ?? naturalId(type, { ...fields, userId: user.id }) ?? randomUUID();
+    const updatedAt = fields.updatedAt ?? toIso(owner.now);
+    const record = readRecord(type, { ...fields, id, updatedAt }, owner);
+    if (!fields.updatedAt) {
+      record.updatedAt = nextStamp(owner.now, await this.#stored(user.id, type, record.id));
+    }
+    const { statuses, rows } = await this.#write(user.id, [{ type, record }]);
+    if (statuses[0] === 'superseded') {
+      throw new ApiError(409, 'superseded', 'A newer version of this record is already stored.');
+    }
+    return rows[0] ? /** @type {SyncedRecord} */ (JSON.parse(rows[0].json)) : record;
+  }
+
+  /**
+   * Deleting twice is no error.
+   * @param {User} user
+   * @param {RecordType} type
+   * @param {string} id
+   */
+  async remove(user, type, id) {
+    const held = await this.#stored(user.id, type, id);
+    if (!held) throw notFound('record');
+    if (held.deletedAt) return held;
+    return this.save(user, type, { id, deletedAt: toIso(this.#context.now()) });
+  }
+
+  /**
+   * @template {RecordType} Type
+   * @param {string} userId
+   * @param {Type} type
+   * @param {string} id
+   * @returns {Promise<Records[Type] | null>}
+   */
+  async find(userId, type, id) {
+    const record = await this.#stored(userId, type, id);
+    return record && !record.deletedAt ? /** @type {Records[Type]} */ (record) : null;
+  }
+
+  /**
+   * A user's live records of one type, newest first: all of them, unless given a limit.
+   * @template {RecordType} Type
+   * @param {string} userId
+   * @param {Type} type
+   * @param {{ limit?: number, before?: { listedAt: string, id: string } }} [page]
+   * @returns {Promise<Records[Type][]>}
+   */
+  async list(userId, type, { limit, before } = {}) {
+    let query = liveRows(this.#context.db, userId, type)
+      .select('json')
+      .orderBy('listedAt', 'desc')
+      .orderBy('id', 'desc');
+    if (before)
+      query = query.where(sql`("listedAt", id)`, '<', sql`(${before.listedAt}, ${before.id})`);
+    if (limit) query = query.limit(limit);
+    return (await query.execute()).map(({ json }) => JSON.parse(json));
+  }
+
+  /**
+   * A user's live records of one type as JSON texts, a page at a time, with other work in between.
+   * @param {string} userId
+   * @param {RecordType} type
+   * @returns {AsyncGenerator<string[]>}
+   */
+  async *pages(userId, type) {
+    for (let after = ''; ; await nextTurn()) {
+      const rows = await liveRows(this.#context.db, userId, type)
+        .select(['id', 'json'])
+        .where('id', '>', after)
+        .orderBy('id')
+        .limit(STREAMED_AT_ONCE)
+        .execute();
+      if (rows.length === 0) return;
+      yield rows.map(({ json }) => json);
+      after = rows[rows.length - 1].id;
+    }
+  }
+
+  /** @param {User} user */
+  #owner({ id, timezone }) {
+    return { userId: id, timezone, now: this.#context.now() };
+  }
+
+  /**
+   * @param {string} userId
+   * @param {RecordType} type
+   * @param {string} id
+   * @returns {Promise<SyncedRecord | undefined>}
+   */
+  async #stored(userId, type, id) {
+    const [row] = await readRows(this.#context, [{ userId, type, id }]);
+    return row && JSON.parse(row.json);
+  }
+
+  /**
+   * @param {string} userId
+   * @param {Change[]} changes
+   */
+  async #write(userId, changes) {
+    const outcome = await this.#commit({ userId, changes });
+    if (!outcome) throw sessionEnded('account_deleted');
+    return outcome;
+  }
+}

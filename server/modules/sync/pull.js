@@ -1,0 +1,43 @@
+import { PAGE, readChanges } from './queries.js';
+
+/** @import { Db } from '../../db/index.js' */
+/** @import { Session } from '../accounts/index.js' */
+/** @import { Outcome } from './writeGroup.js' */
+
+export const CURSOR = /^([0-9a-f]{12})\.(\d{1,15})$/;
+
+/**
+ * A device that was up to date has only its own push to pull, and that is still in memory.
+ * @param {Outcome} outcome
+ */
+function ownPage({ rows, counterBefore }) {
+  const latest = new Map(rows.map((row) => [row.type + row.id, row]));
+  if (rows.reduce((bytes, { size }) => bytes + size, 0) > PAGE.bytes) return null;
+  const changes = [...latest.values()].map(
+    ({ type, json }) => `{"type":"${type}","record":${json}}`,
+  );
+  const counter = counterBefore + rows.length;
+  return { counter, last: counter, changes: changes.join() };
+}
+
+/**
+ * The page after a cursor. A cursor from another history of the database starts again.
+ * @param {Db} db
+ * @param {Session} session
+ * @param {string | null} cursor
+ * @param {Outcome | null} pushed
+ * @returns {Promise<{ changes: string, cursor: string, more: boolean, restarted?: true }>}
+ */
+export async function pull(db, session, cursor, pushed) {
+  const [, epoch = session.epoch, position = 0] = CURSOR.exec(cursor ?? '') ?? [];
+  const after = Number(position);
+  if (epoch === session.epoch) {
+    const { counter, last, changes } =
+      (pushed?.counterBefore === after && ownPage(pushed)) ||
+      (await readChanges(db, session.user.id, after));
+    if (after <= (pushed?.counterBefore ?? counter)) {
+      return { changes, cursor: `${epoch}.${last}`, more: last < counter };
+    }
+  }
+  return { ...(await pull(db, session, null, pushed)), restarted: true };
+}

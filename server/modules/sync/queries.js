@@ -1,0 +1,131 @@
+import { sql } from 'kysely';
+
+/** @import { Kysely, RawBuilder } from 'kysely' */
+/** @import { RecordType } from '#core/records/types.js' */
+/** @import { Database } from '../../db/index.js' */
+
+/** @typedef {{ userId: string, type: RecordType, id: string }} Key */
+
+/**
+ * `seq` is the user's counter when the record last changed, and `size` its JSON's length in bytes.
+ * `listedAt` is the instant it is listed by, and null once it is deleted.
+ * @typedef {Key & { seq: number, size: number, listedAt: string | null, edits: string | null,
+ *   json: string }} Row
+ */
+
+/** @typedef {{ userId: string, counter: number }} Counter */
+/** @typedef {{ records: Row, sync_counters: Counter }} Tables */
+/** @typedef {{ db: Kysely<Tables>, rowsOf: Database['rowsOf'] }} Store */
+
+/** A page ends at whichever comes first, so one person's history never holds up the others. */
+export const PAGE = { records: 2500, bytes: 1024 * 1024 };
+
+const KEY = /** @type {const} */ ({ userId: 'text', type: 'text', id: 'text' });
+const ROW = /** @type {const} */ ({
+  ...KEY,
+  seq: 'bigint',
+  size: 'bigint',
+  listedAt: 'text',
+  edits: 'text',
+  json: 'text',
+});
+
+/**
+ * Adds to users' counters, which locks them until the commit. Every writer locks in the same
+ * order, so none can deadlock. A deleted user gets no row.
+ * @param {Store} store
+ * @param {{ userId: string, amount: number }[]} amounts
+ */
+export async function addToCounters({ db, rowsOf }, amounts) {
+  /** @type {RawBuilder<Counter>} */
+  const query = sql`
+    insert into sync_counters ("userId", counter)
+    select users.id, added.amount
+    from ${rowsOf({ userId: 'text', amount: 'bigint' }, amounts)} as added
+    cross join users where users.id = added."userId"
+    order by users.id
+    on conflict ("userId") do update set counter = sync_counters.counter + excluded.counter
+    returning "userId", counter`;
+  return (await query.execute(db)).rows;
+}
+
+/**
+ * @param {Kysely<Tables>} db
+ * @param {string} userId
+ */
+export async function deleteCounter(db, userId) {
+  await db.deleteFrom('sync_counters').where('userId', '=', userId).execute();
+}
+
+/**
+ * @param {Store} store
+ * @param {Key[]} keys
+ */
+export async function readRows({ db, rowsOf }, keys) {
+  // SQLite takes a cross join's order as given, and so looks each key up.
+  /** @type {RawBuilder<Row>} */
+  const query = sql`
+    select records.* from ${rowsOf(KEY, keys)} as wanted cross join records
+    where records."userId" = wanted."userId" and records.type = wanted.type
+      and records.id = wanted.id`;
+  return (await query.execute(db)).rows;
+}
+
+/**
+ * @param {Store} store
+ * @param {Row[]} rows
+ */
+export async function writeRows({ db, rowsOf }, rows) {
+  // Without a where clause SQLite would read "on conflict" as the start of a join.
+  await sql`
+    insert into records ("userId", type, id, seq, size, "listedAt", edits, json)
+    select * from ${rowsOf(ROW, rows)} as written where true
+    on conflict ("userId", type, id) do update set seq = excluded.seq, size = excluded.size,
+      "listedAt" = excluded."listedAt", edits = excluded.edits, json = excluded.json`.execute(db);
+}
+
+/**
+ * The `seq` at which the page after a position ends.
+ * @param {string} userId
+ * @param {number} after
+ */
+const endOfPage = (userId, after) => sql`
+  select max(seq) as seq from (
+    select seq, sum(size) over (order by seq rows unbounded preceding) - size as earlier from (
+      select seq, size from records where "userId" = ${userId} and seq > ${after}
+      order by seq limit ${sql.lit(PAGE.records)}
+    ) as upcoming
+  ) as measured where earlier < ${sql.lit(PAGE.bytes)}`;
+
+/**
+ * One page of changes as comma-separated JSON, with the counter as it stood at that moment.
+ * @param {Kysely<Tables>} db
+ * @param {string} userId
+ * @param {number} after
+ */
+export async function readChanges(db, userId, after) {
+  /** @type {RawBuilder<{ counter: number, last: number, changes: string }>} */
+  const query = sql`
+    with page as materialized (${endOfPage(userId, after)})
+    select
+      coalesce((select counter from sync_counters where "userId" = ${userId}), 0) as counter,
+      coalesce((select seq from page), ${after}) as last,
+      coalesce((
+        select string_agg('{"type":"' || type || '","record":' || json || '}', ',' order by seq)
+        from records
+        where "userId" = ${userId} and seq > ${after} and seq <= (select seq from page)
+      ), '') as changes`;
+  return (await query.execute(db)).rows[0];
+}
+
+/**
+ * @param {Kysely<Tables>} db
+ * @param {string} userId
+ * @param {RecordType} type
+ */
+export const liveRows = (db, userId, type) =>
+  db
+    .selectFrom('records')
+    .where('userId', '=', userId)
+    .where('type', '=', type)
+    .where('listedAt', 'is not', null);

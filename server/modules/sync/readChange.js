@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import * as field from '#core/fields.js';
+import { messages } from '#core/messages.js';
+import { readRecord } from '#core/records/readRecord.js';
+import { RECORD_TYPES } from '#core/records/types.js';
+import { EDITS_REMEMBERED } from '#core/sync/protocol.js';
+import { validate, ValidationError } from '#core/validation.js';
+
+/** @import { Change, ChangeResult } from '#core/sync/protocol.js' */
+
+export const change = z.object(
+  {
+    type: z.enum(RECORD_TYPES, messages.notARecordType),
+    record: z.unknown().optional().describe("As in the type's own routes, with `updatedAt`."),
+    baseUpdatedAt: field.instant.nullish(),
+    replaces: field.list(z.string().max(40), EDITS_REMEMBERED),
+  },
+  messages.notARecord,
+);
+
+/**
+ * One pushed change, or the result that refuses it and leaves the others alone.
+ * @param {unknown} input
+ * @param {Parameters<typeof readRecord>[2]} owner
+ * @returns {Change | ChangeResult}
+ */
+export function readChange(input, owner) {
+  try {
+    const { type, record, baseUpdatedAt, replaces } = validate(change, input);
+    return { type, record: readRecord(type, record, owner), baseUpdatedAt, replaces };
+  } catch (error) {
+    if (!(error instanceof ValidationError)) throw error;
+    const id = Object(input).record?.id;
+    return {
+      id: typeof id === 'string' ? id : null,
+      status: 'refused',
+      error: { code: 'invalid', message: error.message, fields: error.fields },
+    };
+  }
+}

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import * as field from '#core/fields.js';
+import { DECLARATIONS, timeOf } from '#core/records/types.js';
+import { notFound } from '../../errors.js';
+import { validateAllButBody } from '../../http/validation.js';
+
+/** @import { RecordType } from '#core/records/types.js' */
+/** @import { Api } from '../../http/api.js' */
+/** @import { Sync } from './Sync.js' */
+
+const params = z.object({ id: field.uuid });
+
+const querystring = z.object({
+  limit: z.coerce.number().pipe(field.scale(1, 500)).default(100),
+  before: z
+    .string()
+    .regex(/^[\dTZ:.-]{24}_[\da-f-]{36}$/, 'Send `next` from the previous page.')
+    .transform((text) => ({ listedAt: text.slice(0, 24), id: text.slice(25) }))
+    .optional(),
+});
+
+/**
+ * List, create, read, replace and delete for one synced type, through the same write path as sync.
+ * @param {Api} app
+ * @param {Sync} sync
+ * @param {RecordType} type
+ */
+export function recordRoutes(app, sync, type) {
+  const { plural, schema } = DECLARATIONS[type];
+  const all = `/v1/${plural}`;
+  const one = `${all}/:id`;
+  const tags = [plural];
+  const { userId, id, updatedAt, timezone, ...own } = schema.shape;
+  const filledIn = z.object({ id, userId, updatedAt, ...(timezone && { timezone }) }).partial();
+  const body = filledIn.extend(own);
+  const validatorCompiler = validateAllButBody;
+
+  app.get(
+    all,
+    { schema: { tags, summary: 'List, newest first, as `{ records, next }`', querystring } },
+    async ({ user, query: { limit, before } }) => {
+      const found = await sync.list(user.id, type, { limit: limit + 1, before });
+      const last = found.length > limit && found[limit - 1];
+      return {
+        records: found.slice(0, limit),
+        next: last ? `${timeOf(type, last)}_${last.id}` : null,
+      };
+    },
+  );
+
+  app.post(
+    all,
+    { validatorCompiler, schema: { tags, summary: 'Create, answering `{ record }`', body } },
+    async (request, reply) => {
+      const record = await sync.save(request.user, type, Object(request.body));
+      reply.code(201);
+      return { record };
+    },
+  );
+
+  app.get(one, { schema: { tags, summary: 'Read, as `{ record }`', params } }, async (request) => {
+    const record = await sync.find(request.user.id, type, request.params.id);
+    if (!record) throw notFound('record');
+    return { record };
+  });
+
+  app.put(
+    one,
+    { validatorCompiler, schema: { tags, summary: 'Create or replace', params, body } },
+    async (request) => ({
+      record: await sync.save(request.user, type, { ...Object(request.body), ...request.params }),
+    }),
+  );
+
+  app.delete(one, { schema: { tags, summary: 'Delete', params } }, async (request) => ({
+    record: await sync.remove(request.user, type, request.params.id),
+  }));
+}

@@ -1,0 +1,46 @@
+import { isIPv6 } from 'node:net';
+import { buildApp } from './app.js';
+import { openContext } from './context.js';
+import { scheduleJobs } from './jobs.js';
+import { readSettings, requireSafeSignIn } from './settings.js';
+
+/** @import { AddressInfo } from 'node:net' */
+
+const SHUTDOWN_GRACE = 10_000;
+
+/**
+ * Runs the server until a signal asks it to stop. Requests and jobs under way finish first.
+ * @param {Record<string, string | undefined>} env
+ */
+export async function serve(env) {
+  const settings = readSettings(env);
+  requireSafeSignIn(settings);
+  const context = await openContext(settings);
+  const app = await buildApp(context);
+  await app.listen({ port: settings.PORT, host: settings.HOST }).catch((cause) => {
+    const advice = 'Choose another PORT or HOST.';
+    throw new Error(
+      `Cannot listen on ${settings.HOST}:${settings.PORT} (${cause.code}). ${advice}`,
+    );
+  });
+  const stopJobs = scheduleJobs(context);
+
+  async function shutDown() {
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE).unref();
+    await Promise.all([stopJobs(), app.close()]);
+    await context.close();
+  }
+  /** @type {Promise<void> | undefined} */
+  let stopping;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => {
+      stopping ??= shutDown();
+    });
+  }
+
+  const { port } = /** @type {AddressInfo} */ (app.server.address());
+  const host = isIPv6(settings.HOST) ? `[${settings.HOST}]` : settings.HOST;
+  const url = `http://${host}:${port}`;
+  context.print(`Sobriety is running at ${url}`);
+  return { url, context };
+}
