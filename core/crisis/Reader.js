@@ -2,6 +2,7 @@ import {
   LOOKALIKES,
   MASKED_WORDS,
   MISSPELT_WORDS,
+  RUN_TOGETHER,
   SPELLINGS,
   UNFINISHED_WORDS,
 } from './spellings.js';
@@ -11,8 +12,12 @@ import { OTHER_WORD } from './Vocabulary.js';
 
 const UNSEEN_MARKS = /['`´‘’ʼ\u00ad\u200b-\u200d\u2060\ufeff]|[\u0300-\u036f]/g;
 const SPELT_OUT = /\b[a-z](?:[.\-/_][a-z]\b){1,9}|\bk m s\b/g;
+// Without its apostrophe this would be "odd".
+const PAST_OD = /\bo\.?d\.?['’`-]e?d\b/gi;
 const TWO_FOR_TO = /\b(want|wants|going|need|ready|trying|reason) 2\b/g;
 const TOKEN = /[a-z0-9$@]+(?:[*!#|]{1,6}[a-z0-9$@]+|\*{1,6})?|\.{2,}|[.!?\n,;:—–]/g;
+// No phrase spans more than ten repeats, so the rest need not be searched.
+const LONG_REPEAT = /(.{1,4}?)\1{10,}/g;
 const LONGEST_WORD = 40;
 
 /** @type {Record<string, string>} */
@@ -91,6 +96,7 @@ export class Reader {
    */
   read(text) {
     const plain = text
+      .replace(PAST_OD, 'overdosed')
       .replace(UNSEEN_MARKS, '')
       .normalize('NFKD')
       .toLowerCase()
@@ -111,7 +117,7 @@ export class Reader {
       if (isBreak && (last === '.' || last === code || this.unfinished.includes(last))) continue;
       codes.push(...code);
     }
-    return `${codes.join('')}.`;
+    return `${codes.join('').replace(LONG_REPEAT, '$1'.repeat(10))}.`;
   }
 
   /**
@@ -131,8 +137,12 @@ export class Reader {
   unmask(token) {
     const word = this.masked.find((candidate) => isMaskOf(token, candidate));
     // Otherwise the symbols were punctuation with no space after it: "die!please", "*sigh*".
-    const words = word ? [word] : token.split(/[*!#|]+/).filter(Boolean);
-    return words.map((part) => this.known.get(part) ?? OTHER_WORD).join('');
+    return this.encodeKnown(word ? [word] : token.split(/[*!#|]+/).filter(Boolean));
+  }
+
+  /** @param {string[]} words */
+  encodeKnown(words) {
+    return words.map((word) => this.known.get(word) ?? OTHER_WORD).join('');
   }
 
   /** @param {string} token */
@@ -141,6 +151,8 @@ export class Reader {
     const isStretched = /(.)\1\1/.test(token) || (token.length > 3 && /(.)\1$/.test(token));
     if (isStretched) return this.stretched.get(withoutRepeats(token));
     if (token.length > 4 && token.endsWith('in')) return this.known.get(`${token}g`);
+    const parts = token.match(RUN_TOGETHER) ?? [];
+    if (token.length > 5 && parts.join('') === token) return this.encodeKnown(parts);
     return this.known.get(this.misspelt.find((word) => isOneSlipFrom(token, word)) ?? token);
   }
 }

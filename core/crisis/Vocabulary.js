@@ -9,9 +9,8 @@ const PHRASE_PART = /~\d|\((?:\?<?[=!])?|[A-Za-z]+\+?|\.|\s+/g;
  * @param {string} verb
  */
 function formsOf(verb) {
-  const stem = verb.replace(/e$/, '');
-  const doubled = /[^aeiou][aeiou][bgmnpt]$/.test(verb) ? [`${verb}${verb.slice(-1)}`] : [];
-  return [verb, `${verb}s`, ...[stem, ...doubled].flatMap((base) => [`${base}ed`, `${base}ing`])];
+  const stems = [verb, verb.replace(/e$/, ''), `${verb}${verb.slice(-1)}`];
+  return [verb, `${verb}s`, ...new Set(stems.flatMap((stem) => [`${stem}ed`, `${stem}ing`]))];
 }
 
 /**

@@ -1,11 +1,15 @@
-import { HARMLESS } from './harmless.js';
-import { MEDICAL } from './medical.js';
+import { GOODBYES } from './phrases/goodbyes.js';
+import { HARMLESS } from './phrases/harmless.js';
+import { HOPELESSNESS } from './phrases/hopelessness.js';
+import { OVERDOSE } from './phrases/overdose.js';
+import { SELF_HARM } from './phrases/selfHarm.js';
+import { SUICIDE } from './phrases/suicide.js';
+import { WARNING_SIGNS } from './phrases/warningSigns.js';
+import { WITHDRAWAL } from './phrases/withdrawal.js';
 import { Reader } from './Reader.js';
-import { SELF_HARM } from './selfHarm.js';
-import { SUICIDE } from './suicide.js';
 import { OTHER_WORD, Vocabulary } from './Vocabulary.js';
 
-/** @import { Rule } from './wordClasses.js' */
+/** @import { Rule } from './phrases/wordClasses.js' */
 /** @typedef {'suicide' | 'self-harm' | 'medical'} CrisisKind */
 
 /**
@@ -13,20 +17,30 @@ import { OTHER_WORD, Vocabulary } from './Vocabulary.js';
  * @type {[CrisisKind, Rule[]][]}
  */
 const RULES = [
-  ['medical', MEDICAL],
-  ['suicide', SUICIDE],
+  ['medical', [...OVERDOSE, ...WITHDRAWAL]],
+  ['suicide', [...SUICIDE, ...GOODBYES, ...HOPELESSNESS, WARNING_SIGNS]],
   ['self-harm', SELF_HARM],
 ];
 
 /** Phrases this many words apart always count as close, and twice as many never. */
-const CLOSE = 30;
+const CLOSE = 20;
+
+/**
+ * @param {Rule} rule
+ * @param {Vocabulary} vocabulary
+ */
+function compileRule(rule, vocabulary) {
+  const needsAll = typeof rule === 'string' || Array.isArray(rule);
+  const phrases = (needsAll ? [rule].flat() : rule.anyTwo).map((text) => vocabulary.compile(text));
+  return { phrases, needed: needsAll ? phrases.length : 2 };
+}
 
 function compile() {
   const vocabulary = new Vocabulary();
   const harmless = HARMLESS.map((phrase) => vocabulary.compile(phrase, 'g'));
   const kinds = RULES.map(([kind, rules]) => ({
     kind,
-    rules: rules.map((rule) => [rule].flat().map((phrase) => vocabulary.compile(phrase))),
+    rules: rules.map((rule) => compileRule(rule, vocabulary)),
   }));
   return { harmless, kinds, reader: new Reader(vocabulary) };
 }
@@ -38,16 +52,30 @@ function compile() {
 let compiled;
 
 /**
+ * The phrases that occur in the words, or null when too few do.
  * @param {RegExp[]} phrases
+ * @param {number} needed
  * @param {string} words
  */
-function occurTogether(phrases, words) {
-  /** @param {string} passage */
-  const allIn = (passage) => phrases.every((phrase) => phrase.test(passage));
-  if (!allIn(words)) return false;
-  if (phrases.length === 1) return true;
+function enoughOf(phrases, needed, words) {
+  const present = [];
+  let spare = phrases.length - needed;
+  for (const phrase of phrases) {
+    if (phrase.test(words)) present.push(phrase);
+    else if (spare-- === 0) return null;
+  }
+  return present;
+}
+
+/**
+ * @param {ReturnType<typeof compileRule>} rule
+ * @param {string} words
+ */
+function holds({ phrases, needed }, words) {
+  const present = enoughOf(phrases, needed, words);
+  if (!present || needed === 1) return present !== null;
   for (let start = 0; start < words.length; start += CLOSE) {
-    if (allIn(words.slice(start, start + 2 * CLOSE))) return true;
+    if (enoughOf(present, needed, words.slice(start, start + 2 * CLOSE))) return true;
   }
   return false;
 }
@@ -64,8 +92,6 @@ export function detectCrisis(text) {
     (rest, phrase) => rest.replace(phrase, OTHER_WORD),
     compiled.reader.read(text),
   );
-  const found = compiled.kinds.find(({ rules }) =>
-    rules.some((phrases) => occurTogether(phrases, words)),
-  );
+  const found = compiled.kinds.find(({ rules }) => rules.some((rule) => holds(rule, words)));
   return found ? { kind: found.kind } : null;
 }

@@ -1,0 +1,52 @@
+import { ENDS, FAREWELL, OWN, WANT } from './wordClasses.js';
+
+/** @import { Rule } from './wordClasses.js' */
+
+/**
+ * Taking leave, and putting things in order.
+ * @type {Rule[]}
+ */
+export const GOODBYES = [
+  `${FAREWELL} (letter | letters | note | notes | message | messages | video | text | texts)
+    | ${OWN} (final | last) (letter | letters | note | words | wishes)
+    | (say+ | said) ${OWN} (last | final)? ${FAREWELL}
+    | this is (my (last | final))? ${FAREWELL} | (last | final) ${FAREWELL}
+    | ${FAREWELL} (forever | cruel? world)
+    | (wrote | written | writing | left | finished) (the | my) note ${ENDS}`,
+  `(give+ | gave | given) (away ~3 (things | stuff | belongings | possessions | everything)
+        | ~3 (things | stuff | belongings | possessions | everything i own) away)
+    | (put+ | get+ | got) ${OWN} affairs in order`,
+  `by the time ~2 (read+ | see+ | get+ | find+) (this | me)
+    | tell ~3 i loved (him | her | them)
+    | (not | never) be (here | around | alive | (a | your | anyones) (problem | burden | bother))
+        ~2 (much longer | after (tonight | today | tomorrow) | soon | for long | anymore
+        | to see)
+    | not be (around | alive) (by | next | tomorrow | for)
+    | (last | final) (night | day) (alive | on earth)
+    | (when | after | once) i am (gone ${ENDS} | dead)`,
+  `(not | never) have to (worry about | deal with | put up with) me
+        (anymore | again | much longer | for much longer | soon | after)
+    | (pick+ | chose | chosen | set | decided on) (a | the) (date | day) ~4
+        (die | end it | method | how | note)
+    | (a | the) (date | day) (picked | chosen)
+    | (have | has | made | got) a plan ~4 (die | end it | means | method)
+    | know how i (would | will | am going to) do it`,
+  `(find+ | found | discover+) my (body | corpse)
+    | (one | who | whoever | kids | them) (to | will | would)? (find | finds) me ${ENDS}
+    | at my funeral | where i am going ${ENDS}
+    | (wrote | written | writing) ~2 (letters | notes) (to | for) (everyone | each of)
+    | not (plan+ | intend+ | expect+) (on | to)
+        ((be | being) (here | around | alive) | (see+ | make+ it to | reach+
+        | live+ (to | past)) (the new year | next | my next | christmas | MANY | ${ENDS}))`,
+  `(made | at) (my)? peace with (dying | death | ending | going ${ENDS})
+    | (soon | tonight | tomorrow) ~2 (it will all be over | i will be (gone | dead))
+    | (it | this) will all be over (soon | tonight)
+    | (will | ill) be (dead | gone) by (morning | tomorrow | then)`,
+  `${WANT} (join | be with | go be with | follow) ~4
+        (in heaven | on the other side | (who | he | she) (died | passed) | up there
+        | in the (ground | grave))
+    | ${WANT} join (him | her | my (late | dead))
+    | (join+ | see+ | be with) (you | him | her | them) soon ~3 (heaven | other side)
+    | (attempt+ | tried) ~2 (on ${OWN} life | to die)
+    | (i | he | she) attempted ${ENDS}`,
+];

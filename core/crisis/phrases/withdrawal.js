@@ -1,0 +1,79 @@
+import { CANNOT, DEPRESSANTS, ENDS, OWN, SELF } from './wordClasses.js';
+
+/** @import { Rule } from './wordClasses.js' */
+
+const STOPPED = `withdrawal | withdraw+ | detox+ | cold turkey | ct | rattling | drying out
+  | dried out | stopped (dead | suddenly | abruptly)
+  | (stop+ | quit+ | off | without | no | out of | last | cut+ | gave up | given up | taper+
+      | not (had | drunk | touched | taken) | left | leaving | flushed | poured
+      | dropped) ~4 ${DEPRESSANTS}
+  | ${DEPRESSANTS} ~4 (ran out | run out | stopped | cut off | quit)
+  | last dose | since (i | he | she) (stopped | quit)
+  | not (had a drink | drunk | drank) (since | in | for)
+  | (stopped | quit) (yesterday | today | last night | on | SOME days)
+  | (day | night) (SOME | one) | (second | third | fourth) (day | night)
+  | (sober | dry) (for)? (SOME | MANY) (hours | hrs | days)
+  | (SOME | MANY | one) (days | day | hours | hrs)
+      (sober | dry | in | off | without | since | clean)`;
+
+const CREATURES = `(bugs | spiders | insects | ants | rats | snakes | worms
+  | little (men | people) | faces | figures | shadows | shadow people)`;
+
+const SEIZURE = `seizure | seize+ | convulsion | convulsions
+  | (a | having | had | getting | SOME | another) (fit | fits) (${ENDS} | in | on | at)
+  | fitting ${ENDS} | fitted ${ENDS} | (bit | bitten) ~1 tongue | tongue ~1 bitten | wet ${SELF}
+  | (woke | came to | came round) ~3 on the ~1 floor
+  | jerking | jolting | collapse+ | blacked out and | went (stiff | rigid)`;
+
+const HALLUCINATION = `hallucinate+ | hallucination | hallucinations
+  | (seeing | hearing) (things | stuff | people)
+      (${ENDS} | that | which | who | in the | on the | move | moving)
+  | (see+ | saw | hear+ | heard) ~2 (voices | whispers | whispering | music ${ENDS} | my name
+      | dead)
+  | (see+ | saw | feel+ | there (is | are) | there (was | were) | full of | covered in) ~3
+      ${CREATURES}
+  | ${CREATURES} ~2 (crawling | everywhere | walls | wall | ceiling | skin | in them)
+  | nothing (feels | is) real
+  | (not | nobody | no one) (is)? (there | real) ${ENDS}
+  | invisible | what is real | crawling (on | under | all over)
+  | (walls | wall | ceiling | curtains | carpet | wallpaper) ~2
+      (moving | breathing | melting | talking | crawling)
+  | (nobody | no one) else can (see | hear)`;
+
+const CONFUSION = `delirious | disoriented | disorientated | confused ${ENDS} | confusion
+  | muddled | incoherent | rambling | raving
+  | not (know | remember | tell) (where (i | he | she) (am | is) | what (day | year) it is
+      | who (i am | we are | he is | she is) (?! without) | ${OWN} (own)? name)
+  | (not making | making no) sense
+  | not (recognise+ | recognize+) (me | us | ${OWN})
+  | talking (nonsense | gibberish | rubbish | to (people who | nobody | the wall | someone who
+      | ${OWN} (dead | late) | (himself | herself)))
+  | thinks (it is YEAR | (he | she) is (at | in) | there (is | are) | people are
+      | the ~1 (is | are) (in | after | coming))`;
+
+const OVERWHELMED_BODY = `(shaking | shakes | trembling | tremors | shivering) ~2
+      (uncontrollably | violently | violent | badly | bad | hard | all over | much i)
+  | (violent | severe | uncontrollable | whole body) ~1 (shakes | shaking | tremors)
+  | not stop (vomiting | throwing up | shaking | being sick | puking)
+  | not (keep | hold) ~1 (water | anything | fluids) down
+  | ${CANNOT} (stand | walk) ${ENDS}`;
+
+/**
+ * Mild symptoms are part of most first weeks. These rules ask for a severe one, or for several.
+ * @type {Rule[]}
+ */
+export const WITHDRAWAL = [
+  `delirium (tremens)?
+    | (the | in | into | has | have | got | getting | is | having) dts (?! and it is)
+    | dts (are | is | starting | started | again)`,
+  [`${SEIZURE} | ${HALLUCINATION} | ${CONFUSION} | ${OVERWHELMED_BODY}`, STOPPED],
+  [
+    `(heart | pulse | hr | bp | blood pressure) ~3
+          (racing | pounding | hammering | MANY | through the roof)
+      | fever | temperature | temp | burning (hot | up)`,
+    `shaking | shakes | tremors | trembling | vomiting | throwing up | drenched
+      | (pouring | dripping) ~1 sweat | sweating buckets`,
+    STOPPED,
+    `${DEPRESSANTS} | sober | dry | detox+`,
+  ],
+];

@@ -1,0 +1,29 @@
+import { ELSEWHERE } from './elsewhere.js';
+import { EUROPE } from './europe.js';
+
+/** @import { Region } from './line.js' */
+
+const DIRECTORY = 'https://findahelpline.com';
+
+/** Every region with help lines, by name. docs/help-line-sources.json says where each came from. */
+export const REGIONS = [...EUROPE, ...ELSEWHERE].sort((a, b) => (a.name < b.name ? -1 : 1));
+
+/** @param {string | null} country */
+export const regionOf = (country) => REGIONS.find(({ code }) => code === country) ?? null;
+
+/**
+ * A directory of help lines for most countries. It needs a connection.
+ * @param {string | null} country
+ */
+export const directoryUrl = (country) =>
+  country ? `${DIRECTORY}/countries/${country.toLowerCase()}` : DIRECTORY;
+
+/**
+ * The first crisis line, any in another language, and one to text if none of those takes texts.
+ * @param {Region} region
+ */
+export function leadingLines({ crisis }) {
+  const leading = crisis.filter((line, index) => index === 0 || line.language);
+  const byText = crisis.find((line) => line.text);
+  return byText && !leading.includes(byText) ? [...leading, byText] : leading;
+}
