@@ -1,9 +1,11 @@
 // Usage: launch.js <file> [arguments]. Makes a fresh clone ready, then runs the file.
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { root, script } from './support/commands.js';
+import { root, script, stopWithNpm } from './support/commands.js';
 import { installIfStale } from './support/install.js';
 import { buildWebIfStale } from './support/webBuild.js';
+
+stopWithNpm();
 
 await script(async () => {
   await installIfStale();

@@ -1,5 +1,5 @@
 // Usage: test.js [stage…] [options for the stage's runner]
-import { script, ScriptError } from './support/commands.js';
+import { script, ScriptError, stopWithNpm } from './support/commands.js';
 import { installIfStale } from './support/install.js';
 import { stages } from './test/stages.js';
 
@@ -7,6 +7,8 @@ const args = process.argv.slice(2);
 const firstOption = args.findIndex((arg) => !stages.some(({ name }) => name === arg));
 const options = firstOption === -1 ? [] : args.splice(firstOption);
 const chosen = stages.filter(({ name }) => args.length === 0 || args.includes(name));
+
+stopWithNpm();
 
 await script(async () => {
   if (options.length > 0 && chosen.length > 1) {

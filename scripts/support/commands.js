@@ -33,6 +33,19 @@ export async function run(program, args, options) {
 }
 
 /**
+ * npm passes a stop signal to the shell it started, and Debian's shell dies without passing it on.
+ * Losing that parent is therefore taken as the signal.
+ */
+export function stopWithNpm() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 100).unref();
+}
+
+/**
  * Runs the body of a script, turning a ScriptError into its message and a failing exit.
  * @param {() => Promise<void>} body
  */

@@ -10,14 +10,15 @@ import { exitStatus, root } from '../support/commands.js';
  * @param {Stage} stage
  * @param {string} output
  * @param {number} status
+ * @param {boolean} filtered Node reports the tests that a filter left out as skipped.
  */
-function tally({ counts }, output, status) {
+function tally({ counts }, output, status, filtered) {
   if (!counts) return { passed: 0, failed: status === 0 ? 0 : 1 };
   /** @param {RegExp} pattern */
   const count = (pattern) =>
     [...output.matchAll(pattern)].reduce((sum, [, number]) => sum + Number(number), 0);
   const passed = count(counts.passed);
-  const failed = count(counts.failed) + count(counts.skipped);
+  const failed = count(counts.failed) + (filtered ? 0 : count(counts.skipped));
   return { passed, failed: status === 0 && passed > 0 ? failed : Math.max(failed, 1) };
 }
 
@@ -44,5 +45,5 @@ export async function runStage(stage, { options, env, live, signal }) {
   const status = await exitStatus(child);
   const output = stripVTControlCharacters(printed);
   const seconds = (performance.now() - startedAt) / 1000;
-  return { name: stage.name, ...tally(stage, output, status), seconds, output };
+  return { name: stage.name, ...tally(stage, output, status, options.length > 0), seconds, output };
 }
