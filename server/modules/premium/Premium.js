@@ -1,0 +1,95 @@
+import { sql } from 'kysely';
+import { isPremium } from '#core/premium.js';
+import { announceChange } from './announceChange.js';
+import { toEntitlement } from './tables.js';
+
+/** @import { Kysely } from 'kysely' */
+/** @import { Context } from '../../context.js' */
+/** @import { Tables } from './tables.js' */
+
+export class Premium {
+  #context;
+  /** @type {Kysely<Tables>} */
+  #db;
+
+  /** @param {Context} context */
+  constructor(context) {
+    this.#context = context;
+    this.#db = context.db;
+  }
+
+  /** @param {string} userId */
+  async entitlementOf(userId) {
+    const [row] = await this.#rows([userId], this.#db);
+    const entitlement = toEntitlement(userId, row);
+    return { ...entitlement, premium: isPremium(entitlement, this.#context.now()) };
+  }
+
+  /**
+   * @param {string} userId
+   * @param {Kysely<Tables>} [db] The transaction, when inside one.
+   */
+  async isPremium(userId, db = this.#db) {
+    return (await this.premiumAmong([userId], db)).has(userId);
+  }
+
+  /**
+   * Which of these people have premium, in one query.
+   * @param {Iterable<string>} userIds
+   * @param {Kysely<Tables>} [db] The transaction, when inside one.
+   * @returns {Promise<Set<string>>}
+   */
+  async premiumAmong(userIds, db = this.#db) {
+    const now = this.#context.now();
+    const rows = await this.#rows([...userIds], db);
+    const entitled = rows.filter((row) => isPremium(toEntitlement(row.userId, row), now));
+    return new Set(entitled.map(({ userId }) => userId));
+  }
+
+  /**
+   * @param {string[]} userIds
+   * @param {Kysely<Tables>} db
+   */
+  async #rows(userIds, db) {
+    if (userIds.length === 0) return [];
+    const wanted = this.#context.rowsOf(
+      { id: 'text' },
+      userIds.map((id) => ({ id })),
+    );
+    return db
+      .selectFrom('entitlements')
+      .selectAll()
+      .where(sql`"userId"`, 'in', wanted)
+      .execute();
+  }
+
+  /**
+   * Replaces any earlier grant.
+   * @param {string} userId
+   * @param {string | null} [until]
+   */
+  grant(userId, until = null) {
+    return this.#writeGrant(userId, { manualGrant: 1, manualGrantUntil: until });
+  }
+
+  /** @param {string} userId */
+  revoke(userId) {
+    return this.#writeGrant(userId, { manualGrant: 0, manualGrantUntil: null });
+  }
+
+  /**
+   * @param {string} userId
+   * @param {{ manualGrant: number, manualGrantUntil: string | null }} grant
+   */
+  async #writeGrant(userId, grant) {
+    await this.#db.transaction().execute(async (trx) => {
+      await trx
+        .insertInto('entitlements')
+        .values({ userId, ...grant })
+        .onConflict((conflict) => conflict.column('userId').doUpdateSet(grant))
+        .execute();
+      await announceChange(this.#context, userId, trx);
+    });
+    return this.entitlementOf(userId);
+  }
+}

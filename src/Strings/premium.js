@@ -1,0 +1,4 @@
+export const premium = {
+  title: 'Premium',
+  unavailable: 'Purchases are not available here.',
+};
