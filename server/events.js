@@ -115,7 +115,7 @@ export class EventBus {
 
   /**
    * Removes the events that name an id, for an account being erased.
-   * @param {Kysely<Tables>} trx
+   * @param {Db} trx
    * @param {string} id
    */
   async forget(trx, id) {

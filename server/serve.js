@@ -33,7 +33,7 @@ export async function serve(env) {
   /** @type {Promise<void> | undefined} */
   let stopping;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => {
+    process.on(signal, () => {
       stopping ??= shutDown();
     });
   }

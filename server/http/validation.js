@@ -16,7 +16,9 @@ export const validatorCompiler =
 
 /**
  * For a route whose service checks the body itself, so that its schema only documents it.
- * @type {FastifySchemaCompiler<z.ZodType>}
+ * @type {FastifySchemaCompiler<unknown>}
  */
-export const validateAllButBody = (route) =>
-  route.httpPart === 'body' ? () => true : validatorCompiler(route);
+export const validateAllButBody = ({ schema, ...route }) =>
+  route.httpPart === 'body'
+    ? () => true
+    : validatorCompiler({ ...route, schema: /** @type {z.ZodType} */ (schema) });

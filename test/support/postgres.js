@@ -14,15 +14,17 @@ const NOBODY = 65534;
 /** The folder that holds PostgreSQL's server programs, or null. */
 export function postgresBin() {
   const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [];
-  const debian = versions.sort((a, b) => b - a).map((name) => join(DEBIAN_VERSIONS, name, 'bin'));
-  const folders = [...process.env.PATH.split(delimiter), ...debian];
+  const debian = versions
+    .sort((a, b) => Number(b) - Number(a))
+    .map((name) => join(DEBIAN_VERSIONS, name, 'bin'));
+  const folders = [...(process.env.PATH ?? '').split(delimiter), ...debian];
   return folders.find((folder) => existsSync(join(folder, 'initdb'))) ?? null;
 }
 
 export async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
-  const { port } = server.address();
+  const { port } = /** @type {import('node:net').AddressInfo} */ (server.address());
   await once(server.close(), 'close');
   return port;
 }
@@ -37,8 +39,9 @@ export async function startPostgres({ durable = false } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'sobriety-postgres-'));
   const data = join(folder, 'data');
   // PostgreSQL refuses to run as root.
-  const owner = process.getuid() === 0 ? { uid: NOBODY, gid: NOBODY } : {};
+  const owner = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : {};
   if (owner.uid) chownSync(folder, NOBODY, NOBODY);
+  /** @type {(program: string, ...args: string[]) => Promise<unknown>} */
   const run = (program, ...args) =>
     promisify(execFile)(join(bin, program), ['-D', data, ...args], { ...owner, cwd: folder });
 
@@ -72,6 +75,10 @@ export async function startPostgres({ durable = false } = {}) {
   };
 }
 
+/**
+ * @param {string} url
+ * @param {string[]} statements
+ */
 async function execute(url, ...statements) {
   const client = new pg.Client(url);
   await client.connect();
@@ -82,7 +89,10 @@ async function execute(url, ...statements) {
   }
 }
 
-/** A new empty database in a cluster. `cutOff` and `reopen` take it away and give it back. */
+/**
+ * A new empty database in a cluster. `cutOff` and `reopen` take it away and give it back.
+ * @param {string} adminUrl
+ */
 export async function createDatabase(adminUrl) {
   const name = `test_${randomBytes(8).toString('hex')}`;
   await execute(adminUrl, `create database ${name}`);

@@ -7,7 +7,7 @@ import { ApiError } from '../../errors.js';
 import { hashOf } from '../../hash.js';
 import { toUser } from './tables.js';
 
-/** @import { Kysely } from 'kysely' */
+/** @import { Kysely, RawBuilder } from 'kysely' */
 /** @import { SessionEnd, User } from '#core/account.js' */
 /** @import { Context } from '../../context.js' */
 /** @import { Tables, UserRow } from './tables.js' */
@@ -101,11 +101,12 @@ export class Sessions {
       { id: 'text' },
       ids.map((id) => ({ id })),
     );
-    /** @type {{ rows: SessionRow[] }} */
-    const { rows } = await sql`
+    /** @type {RawBuilder<SessionRow>} */
+    const query = sql`
       select users.*, sessions.id as "sessionId", sessions."expiresAt"
       from sessions join users on users.id = sessions."userId"
-      where sessions.id in ${wanted}`.execute(this.#db);
+      where sessions.id in ${wanted}`;
+    const { rows } = await query.execute(this.#db);
     const byId = new Map(rows.map((row) => [row.sessionId, row]));
     return ids.map((id) => byId.get(id));
   }
