@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import { uuid } from '#core/fields.js';
+import { inviteAnswer, inviteForm, supporterLink } from '#core/supporters.js';
+import { ApiError } from '../../errors.js';
+import { clientOf } from '../../http/clientOf.js';
+
+const params = z.object({ id: uuid });
+const done = z.object({});
+const invite = z.object({ id: z.guid(), code: z.string(), expiresAt: z.iso.datetime() });
+const links = z.object({ links: z.array(supporterLink) });
+const redeemed = z.object({ sharedName: z.string() });
+const badge = z.object({
+  id: z.string(),
+  kind: z.enum(['milestone', 'engagement']),
+  threshold: z.int(),
+  unit: z.enum(['days', 'years']),
+  title: z.string(),
+  animationKey: z.string(),
+});
+const supported = z.object({
+  people: z.array(
+    z.object({ sharedName: z.string(), soberDays: z.int().nullable(), badges: z.array(badge) }),
+  ),
+});
+
+/** @type {import('../index.js').Module['routes']} */
+export const routes = (app, { services: { supporters } }) => {
+  app.get(
+    '/v1/supporter-links',
+    { schema: { summary: 'List your supporters and unused codes', response: { 200: links } } },
+    async ({ user }) => ({ links: await supporters.linksOf(user.id) }),
+  );
+
+  app.post(
+    '/v1/supporter-links',
+    {
+      schema: {
+        summary: 'Create an invite code. Only this answer holds it',
+        body: inviteForm,
+        response: { 200: invite },
+      },
+    },
+    ({ user, body }) => {
+      if (user.role !== 'recovery') {
+        throw new ApiError(403, 'wrong_role', 'Only someone in recovery can invite a supporter.');
+      }
+      return supporters.invites.create(user.id, body);
+    },
+  );
+
+  app.post(
+    '/v1/supporter-links/redeem',
+    { schema: { summary: 'Use an invite code', body: inviteAnswer, response: { 200: redeemed } } },
+    (request) => {
+      const { user, body } = request;
+      if (user.role !== 'supporter') {
+        throw new ApiError(403, 'wrong_role', 'Only a supporter can use an invite code.');
+      }
+      return supporters.redeem(body.code, { supporterId: user.id, client: clientOf(request) });
+    },
+  );
+
+  app.post(
+    '/v1/supporter-links/:id/acknowledge',
+    { schema: { summary: 'Say that you have seen a new link', params, response: { 200: done } } },
+    async ({ user, params: { id } }) => {
+      await supporters.acknowledge(user.id, id);
+      return {};
+    },
+  );
+
+  app.delete(
+    '/v1/supporter-links/:id',
+    { schema: { summary: 'Revoke a link or cancel its code', params, response: { 200: done } } },
+    async ({ user, params: { id } }) => {
+      await supporters.revoke(user.id, id);
+      return {};
+    },
+  );
+
+  app.get(
+    '/v1/supported',
+    { schema: { summary: 'Read the progress shared with you', response: { 200: supported } } },
+    async ({ user }) => ({ people: await supporters.supportedBy(user.id) }),
+  );
+};
