@@ -67,12 +67,27 @@ function privateFile(folder) {
 }
 
 /**
+ * When two processes switch a new file together, SQLite refuses one instead of making it wait.
+ * Taking the write lock waits for the other to finish.
+ * @param {Sqlite.Database} sqlite
+ */
+function switchToWriteAheadLog(sqlite) {
+  try {
+    sqlite.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (!(error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY')) throw error;
+    sqlite.exec('begin immediate; commit');
+    switchToWriteAheadLog(sqlite);
+  }
+}
+
+/**
  * @param {string} folder
  * @returns {Database}
  */
 export function openSqlite(folder) {
   const sqlite = new Sqlite(privateFile(folder));
-  sqlite.pragma('journal_mode = WAL');
+  switchToWriteAheadLog(sqlite);
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
