@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { makeStyles, radius, size, space, useTheme } from '../Theme/index.js';
+import { linkProps } from './controls/access';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -19,8 +20,11 @@ const TONES = /** @type {const} */ ({
 });
 
 /**
- * Stays busy until an async `onPress` settles, so a double tap runs it once.
- * @param {Action & {
+ * Stays busy until an async `onPress` settles, so a double tap runs it once. With `url` it is a link.
+ * @param {{
+ *   title: string,
+ *   onPress?: () => unknown,
+ *   url?: string,
  *   kind?: keyof typeof TONES,
  *   tone?: import('./Text.js').Tone,
  *   icon?: import('./Icon.js').Glyph,
@@ -34,6 +38,7 @@ const TONES = /** @type {const} */ ({
 export function Button({
   title,
   onPress,
+  url,
   kind = 'primary',
   tone = TONES[kind],
   icon,
@@ -45,7 +50,7 @@ export function Button({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const [press, running] = useOneAtATime(onPress);
+  const [press, running] = useOneAtATime(() => onPress?.());
   const busy = running || busyElsewhere;
   const spinning = useLasting(busy);
   return (
@@ -53,7 +58,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={busy}
       disabled={disabled}
-      onPress={busy ? undefined : press}
+      {...(url ? { role: 'link', ...linkProps(url) } : { onPress: busy ? undefined : press })}
       style={[styles.target, small && styles.smallTarget, style]}
     >
       <View style={[styles.face, styles[kind], small && styles.smallFace]}>

@@ -13,7 +13,7 @@ const AccountNavigator = observer(function AccountNavigator() {
   const stage = computed(() => stageOf(stores)).get();
   useEffect(() => stores.start(), [stores]);
   return (
-    <RouteStack key={stage} routes={STAGES[stage]}>
+    <RouteStack key={stage} routes={STAGES[stage]} passing={stage === 'firstSync'}>
       <NotificationTaps />
     </RouteStack>
   );

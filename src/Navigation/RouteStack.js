@@ -34,14 +34,15 @@ const DOCUMENT_TITLE = { formatter: (options) => text.pageTitle(options?.title) 
 
 /**
  * The screens open to someone at one stage, such as signed out. It starts on the first.
- * @param {{ routes: Route[], children?: import('react').ReactNode }} props
+ * @param {{ routes: Route[], passing?: boolean, children?: import('react').ReactNode }} props A
+ *   `passing` stage leaves the address alone, so that a link still opens in the stage after it.
  */
-export function RouteStack({ routes, children }) {
+export function RouteStack({ routes, passing, children }) {
   const linking = useMemo(() => linkingFor(routes), [routes]);
   return (
     <NavigationContainer
       theme={useNavigationTheme()}
-      linking={linking}
+      linking={passing ? undefined : linking}
       documentTitle={DOCUMENT_TITLE}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
