@@ -1,8 +1,67 @@
+import { makeAutoObservable } from 'mobx';
+import { usedLately, warnsOfTolerance, warnsOfWithdrawal } from '#core/help/safetyCards.js';
+import { MINUTE, toIso, toMillis } from '#core/time.js';
+
 /** @import { AccountStores } from './AccountStores.js' */
 
+const PREFIX = 'urge/';
+
+/** Coming back to the calm screen this soon is the same craving. */
+const SAME_CRAVING = 30 * MINUTE;
+
+/** Cravings begun on the calm screen and not yet logged, and the safety cards that are due. */
 export class UrgeStore {
+  /** @type {string[]} When each began, oldest first. */
+  unfinished = [];
+
   /** @param {AccountStores} stores */
   constructor(stores) {
     this.stores = stores;
+    makeAutoObservable(this, { stores: false });
+    stores.onOpen(async () => {
+      /** @type {Map<string, string>} */
+      const kept = await stores.kept.entries(PREFIX);
+      this.hold([...kept.values()].sort());
+    });
+  }
+
+  /** When the latest unlogged craving began. */
+  get startedAt() {
+    return this.unfinished.length > 0 ? this.unfinished[this.unfinished.length - 1] : null;
+  }
+
+  get warnsOfWithdrawal() {
+    const { sobriety, clock } = this.stores;
+    return sobriety.profile ? warnsOfWithdrawal(sobriety.profile, clock.tick) : false;
+  }
+
+  get warnsOfTolerance() {
+    return warnsOfTolerance(this.stores.sobriety.profile?.substanceKinds ?? []);
+  }
+
+  get usedLately() {
+    const { records, clock } = this.stores;
+    return usedLately(records.list('relapse'), records.list('craving'), clock.tick);
+  }
+
+  /** @param {string[]} unfinished */
+  hold(unfinished) {
+    this.unfinished = unfinished;
+  }
+
+  async begin() {
+    const now = this.stores.clock.now();
+    if (this.startedAt && now - toMillis(this.startedAt) < SAME_CRAVING) return;
+    const startedAt = toIso(now);
+    this.hold([...this.unfinished, startedAt]);
+    await this.stores.kept.set(PREFIX + startedAt, startedAt);
+  }
+
+  /** Forgets the latest, once it is logged or dropped. */
+  async finish() {
+    const { startedAt } = this;
+    if (!startedAt) return;
+    await this.stores.kept.remove(PREFIX + startedAt);
+    this.hold(this.unfinished.filter((other) => other !== startedAt));
   }
 }

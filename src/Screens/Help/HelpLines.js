@@ -1,3 +1,65 @@
-export function HelpLines() {
-  return null;
-}
+import Globe from 'lucide-react-native/icons/globe';
+import Phone from 'lucide-react-native/icons/phone';
+import { observer } from 'mobx-react';
+import { callUrl } from '#core/help/line.js';
+import { Button } from '../../Components/Button.js';
+import { Card } from '../../Components/Card.js';
+import { HelpCardLine } from '../../Components/HelpCardLine.js';
+import { Link } from '../../Components/Link.js';
+import { Section } from '../../Components/Section.js';
+import { Stack } from '../../Components/Stack.js';
+import { Text } from '../../Components/Text.js';
+import { useAppStores } from '../../Stores/context.js';
+import { help as text } from '../../Strings/help.js';
+import { RegionField } from './RegionField.js';
+
+/** Needs no navigator and no account, so the lock and crash screens can show it too. */
+export const HelpLines = observer(function HelpLines() {
+  const { region, directory } = useAppStores().help;
+  return (
+    <Stack>
+      <RegionField />
+      <Card tone="care">
+        <Text variant="subheading" level={2}>
+          {text.inDanger}
+        </Text>
+        <Text>{region ? text.emergency : text.localEmergency}</Text>
+        {region && (
+          <Button
+            kind="danger"
+            icon={Phone}
+            title={text.call(region.emergency)}
+            url={callUrl(region.emergency)}
+          />
+        )}
+      </Card>
+      <Section title={text.crisis}>
+        {region ? (
+          region.crisis.map((line) => (
+            <Card key={line.name}>
+              <HelpCardLine line={line} main />
+            </Card>
+          ))
+        ) : (
+          <Card>
+            <Text>{text.directoryDetail}</Text>
+            <Button icon={Globe} title={text.directory} url={directory} />
+          </Card>
+        )}
+      </Section>
+      {region && region.substance.length > 0 && (
+        <Section title={text.substance}>
+          <Text variant="small" tone="muted">
+            {text.notEmergency}
+          </Text>
+          {region.substance.map((line) => (
+            <Card key={line.name}>
+              <HelpCardLine line={line} />
+            </Card>
+          ))}
+        </Section>
+      )}
+      {region && <Link title={text.moreLines} url={directory} />}
+    </Stack>
+  );
+});

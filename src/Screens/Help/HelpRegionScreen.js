@@ -1,0 +1,16 @@
+import { Button } from '../../Components/Button.js';
+import { Screen } from '../../Components/Screen.js';
+import { Text } from '../../Components/Text.js';
+import { help } from '../../Strings/help.js';
+import { useAppNavigation } from '../navigation.js';
+import { RegionField } from './RegionField.js';
+
+export function HelpRegionScreen() {
+  const navigation = useAppNavigation();
+  return (
+    <Screen footer={<Button title={help.region.done} onPress={navigation.goBack} />}>
+      <Text tone="muted">{help.region.detail}</Text>
+      <RegionField />
+    </Screen>
+  );
+}

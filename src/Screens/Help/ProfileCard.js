@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+import { Card } from '../../Components/Card.js';
+import { Dialog } from '../../Components/Dialog.js';
+import { Row } from '../../Components/Row.js';
+import { Text } from '../../Components/Text.js';
+import { useForm } from '../../Components/useForm.js';
+import { common } from '../../Strings/common.js';
+import { urge } from '../../Strings/help.js';
+
+/** @import { ReactNode } from 'react' */
+
+/**
+ * Part of the profile, shown on the calm screen and edited in a dialog. The form outlives the
+ * dialog, so closing it loses nothing that was typed.
+ * @template {object} Values
+ * @param {{
+ *   text: { title: string, empty: string, add: string, editLabel: string },
+ *   saved: Values,
+ *   onSave: (values: Values) => Promise<unknown>,
+ *   renderFields: (form: ReturnType<typeof useForm<Values>>) => ReactNode,
+ *   children: ReactNode,
+ * }} props With no children it invites the person to fill it in.
+ */
+export function ProfileCard({ text, saved, onSave, renderFields, children }) {
+  const [editing, setEditing] = useState(false);
+  const form = useForm(saved, async (values) => {
+    await onSave(values);
+    form.reset(values);
+    setEditing(false);
+  });
+
+  function edit() {
+    if (!form.dirty) form.reset(saved);
+    setEditing(true);
+  }
+
+  return (
+    <Card>
+      <Row justify="space-between" gap={0} wrap>
+        <Text variant="subheading" level={2}>
+          {text.title}
+        </Text>
+        {children ? (
+          <Button
+            kind="quiet"
+            small
+            title={urge.edit}
+            accessibilityLabel={text.editLabel}
+            onPress={edit}
+          />
+        ) : null}
+      </Row>
+      {children || (
+        <>
+          <Text tone="muted">{text.empty}</Text>
+          <Button kind="soft" title={text.add} onPress={edit} />
+        </>
+      )}
+      <Dialog visible={editing} title={text.title} onClose={() => setEditing(false)}>
+        <Text variant="small" tone="muted">
+          {urge.private}
+        </Text>
+        {renderFields(form)}
+        <Banner tone="danger" message={form.error} />
+        <Button title={common.save} onPress={form.submit} />
+      </Dialog>
+    </Card>
+  );
+}

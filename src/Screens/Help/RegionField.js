@@ -1,0 +1,31 @@
+import { observer } from 'mobx-react';
+import { useState } from 'react';
+import { regionOf, REGIONS } from '#core/help/regions.js';
+import { SelectField } from '../../Components/SelectField.js';
+import { useAppStores } from '../../Stores/context.js';
+import { AUTOMATIC, ELSEWHERE } from '../../Stores/HelpStore.js';
+import { help as strings } from '../../Strings/help.js';
+
+const text = strings.region;
+
+export const RegionField = observer(function RegionField() {
+  const { help } = useAppStores();
+  const [error, setError] = useState(/** @type {string | null} */ (null));
+  const detected = regionOf(help.deviceCountry)?.name ?? text.elsewhere;
+  return (
+    <SelectField
+      label={text.label}
+      options={[
+        { value: AUTOMATIC, label: text.automatic(detected) },
+        ...REGIONS.map(({ code, name }) => ({ value: code, label: name })),
+        { value: ELSEWHERE, label: text.elsewhere },
+      ]}
+      value={help.choice}
+      error={error}
+      onChange={(choice) => {
+        setError(null);
+        help.choose(choice).catch(({ message }) => setError(message));
+      }}
+    />
+  );
+});

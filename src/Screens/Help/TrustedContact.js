@@ -1,0 +1,48 @@
+import Phone from 'lucide-react-native/icons/phone';
+import { observer } from 'mobx-react';
+import { callUrl } from '#core/help/line.js';
+import { Button } from '../../Components/Button.js';
+import { Text } from '../../Components/Text.js';
+import { TextField } from '../../Components/TextField.js';
+import { useStores } from '../../Stores/context.js';
+import { help, urge } from '../../Strings/help.js';
+import { ProfileCard } from './ProfileCard.js';
+
+const text = urge.contact;
+
+export const TrustedContact = observer(function TrustedContact() {
+  const { sobriety } = useStores();
+  const contactName = sobriety.profile?.contactName ?? '';
+  const contactPhone = sobriety.profile?.contactPhone ?? '';
+  return (
+    <ProfileCard
+      text={text}
+      saved={{ contactName, contactPhone }}
+      onSave={(values) => sobriety.update(values)}
+      renderFields={(form) => (
+        <>
+          <TextField label={text.name} autoCapitalize="words" {...form.field('contactName')} />
+          <TextField label={text.phone} inputMode="tel" {...form.field('contactPhone')} />
+        </>
+      )}
+    >
+      {contactPhone ? (
+        <>
+          <Button
+            kind="secondary"
+            icon={Phone}
+            title={help.call(contactName || contactPhone)}
+            url={callUrl(contactPhone)}
+          />
+          {contactName ? (
+            <Text variant="small" tone="muted" align="center">
+              {contactPhone}
+            </Text>
+          ) : null}
+        </>
+      ) : (
+        contactName && <Text>{text.noNumber(contactName)}</Text>
+      )}
+    </ProfileCard>
+  );
+});

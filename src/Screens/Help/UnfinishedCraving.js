@@ -1,0 +1,34 @@
+import Waves from 'lucide-react-native/icons/waves-horizontal';
+import { observer } from 'mobx-react';
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+import { Row } from '../../Components/Row.js';
+import { useForm } from '../../Components/useForm.js';
+import { useStores } from '../../Stores/context.js';
+import { formatRelativeDayTime } from '../../Strings/formats.js';
+import { urge as strings } from '../../Strings/help.js';
+import { useAppNavigation } from '../navigation.js';
+
+const text = strings.unfinished;
+
+export const UnfinishedCraving = observer(function UnfinishedCraving() {
+  const { urge, clock } = useStores();
+  const navigation = useAppNavigation();
+  const drop = useForm({}, () => urge.finish());
+  const occurredAt = urge.startedAt;
+  if (!occurredAt) return null;
+  const when = formatRelativeDayTime(occurredAt, clock.timezone, clock.locale, clock.now());
+  return (
+    <Banner icon={Waves} title={text.title} message={drop.error ?? text.message(when)}>
+      <Row wrap>
+        <Button
+          kind="secondary"
+          small
+          title={text.finish}
+          onPress={() => navigation.navigate('CravingForm', { occurredAt, fromUrge: true })}
+        />
+        <Button kind="quiet" small title={text.drop} onPress={drop.submit} />
+      </Row>
+    </Banner>
+  );
+});

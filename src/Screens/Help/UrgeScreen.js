@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+import { Banner } from '../../Components/Banner.js';
+import { BreathingGuide } from '../../Components/BreathingGuide.js';
+import { Button } from '../../Components/Button.js';
+import { Screen } from '../../Components/Screen.js';
+import { Text } from '../../Components/Text.js';
+import { useStores } from '../../Stores/context.js';
+import { urge as text } from '../../Strings/help.js';
+import { useAppNavigation } from '../navigation.js';
+import { Reasons } from './Reasons.js';
+import { TrustedContact } from './TrustedContact.js';
+
+export function UrgeScreen() {
+  const { urge } = useStores();
+  const navigation = useAppNavigation();
+  const [error, setError] = useState(/** @type {string | null} */ (null));
+  useEffect(() => {
+    urge.begin().catch(({ message }) => setError(message));
+  }, [urge]);
+
+  const log = () =>
+    navigation.replace('CravingForm', { occurredAt: urge.startedAt, fromUrge: true });
+  return (
+    <Screen footer={<Button title={text.log} onPress={log} />}>
+      <Text tone="muted" align="center">
+        {text.intro}
+      </Text>
+      <BreathingGuide />
+      <Banner tone="danger" message={error} />
+      <Reasons />
+      <TrustedContact />
+    </Screen>
+  );
+}
