@@ -66,7 +66,11 @@ export function settle(change, stored, now) {
   if (!stored) return { status: 'applied', write: { record, edits: remember(key, replaces) } };
 
   const held = stored.record;
-  const { current, past } = stored.edits ?? { current: null, past: [] };
+  // A copy is stored without edits, and a device may have made the very same copy itself.
+  const { current, past } = stored.edits ?? {
+    current: type === 'journal' ? editKey(held) : null,
+    past: [],
+  };
   if (key && past.includes(key)) return { status: 'superseded' };
   if ((key && key === current) || JSON.stringify(record) === JSON.stringify(held)) {
     return { status: 'applied' };
