@@ -30,6 +30,10 @@ export class PremiumStore {
     return data !== undefined && grantRuns(data, this.stores.clock.tick);
   }
 
+  refresh() {
+    return this.entitlement.load();
+  }
+
   /** It never rejects. */
   recheck() {
     return this.entitlement.load();

@@ -1,5 +1,5 @@
 /** @type {import('../migrate.js').Migration} */
-export async function up(db, { key, required, primary, owner }) {
+export async function up(db, { key, required, owner }) {
   /** @param {import('kysely').ColumnDefinitionBuilder} column */
   const zero = (column) => required(column).defaultTo(0);
   await db.schema
@@ -15,10 +15,4 @@ export async function up(db, { key, required, primary, owner }) {
     .addColumn('recheckAt', key)
     .execute();
   await db.schema.createIndex('entitlements_due').on('entitlements').column('recheckAt').execute();
-
-  await db.schema
-    .createTable('customer_deletions')
-    .addColumn('customerId', key, primary)
-    .addColumn('giveUpAt', key, required)
-    .execute();
 }

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { isPremium } from '#core/premium.js';
+import { VendorErasures } from '../../providers/vendorErasures.js';
 import { announceChange } from './announceChange.js';
+import { StoreChecks } from './StoreChecks.js';
 import { toEntitlement } from './tables.js';
 
 /** @import { Kysely } from 'kysely' */
@@ -16,6 +18,9 @@ export class Premium {
   constructor(context) {
     this.#context = context;
     this.#db = context.db;
+    this.erasures = new VendorErasures(context, 'RevenueCat');
+    /** Null when RevenueCat is off. */
+    this.store = context.settings.REVENUECAT_SECRET_KEY ? new StoreChecks(context) : null;
   }
 
   /** @param {string} userId */
@@ -91,5 +96,21 @@ export class Premium {
       await announceChange(this.#context, userId, trx);
     });
     return this.entitlementOf(userId);
+  }
+
+  /**
+   * A store check locks the entitlement before it publishes. Erasure does the same, so the two
+   * never deadlock.
+   * @param {import('../../db/index.js').Db} trx
+   * @param {string} userId
+   */
+  async erase(trx, userId) {
+    await trx.deleteFrom('entitlements').where('userId', '=', userId).execute();
+    if (this.store) await this.erasures.add(userId, trx);
+  }
+
+  deleteCustomers() {
+    const revenueCat = this.store?.revenueCat;
+    return this.erasures.settle(revenueCat ? (id) => revenueCat.deleteCustomer(id) : null);
   }
 }

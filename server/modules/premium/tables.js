@@ -15,10 +15,7 @@
  * @property {string | null} recheckAt When the store is next to be asked, if ever.
  */
 
-/**
- * @typedef {Pick<AccountTables, 'users'> & { entitlements: EntitlementTable,
- *   customer_deletions: { customerId: string, giveUpAt: string } }} Tables
- */
+/** @typedef {Pick<AccountTables, 'users'> & { entitlements: EntitlementTable }} Tables */
 
 /**
  * @param {string} userId

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { tokenVerifier, verifiedEmail } from './identityTokens.js';
+import { addressSetting } from './vendor.js';
+
+/** @import { Identity } from './identityTokens.js' */
+
+export const googleSettings = z.object({
+  GOOGLE_CLIENT_IDS: z
+    .string()
+    .transform((list) => list.split(/[\s,;]+/).filter(Boolean))
+    .default([]),
+  GOOGLE_KEYS_URL: addressSetting('https://www.googleapis.com/oauth2/v3/certs'),
+});
+
+/** Sign in with Google. The app's library cannot set a nonce, so none is checked. */
+export class Google {
+  #now;
+  #verify;
+
+  /**
+   * @param {z.output<typeof googleSettings>} settings
+   * @param {() => number} now
+   */
+  constructor(settings, now) {
+    this.#now = now;
+    this.#verify = tokenVerifier({
+      keysUrl: settings.GOOGLE_KEYS_URL,
+      issuer: ['https://accounts.google.com', 'accounts.google.com'],
+      audience: settings.GOOGLE_CLIENT_IDS,
+    });
+  }
+
+  /**
+   * Google answers only for mailboxes that it hosts. Any other may have changed hands since.
+   * @param {{ identityToken: string }} proof
+   * @returns {Promise<Identity>}
+   */
+  async identify({ identityToken }) {
+    const claims = await this.#verify(identityToken, this.#now());
+    const email = verifiedEmail(claims);
+    const isHosted = Boolean(claims.hd) || email?.endsWith('@gmail.com');
+    return { subject: claims.sub, email: isHosted ? email : null, refreshToken: null };
+  }
+}
