@@ -1,3 +1,33 @@
-export function NewLinkNotice() {
-  return null;
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import { observer } from 'mobx-react';
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+import { Row } from '../../Components/Row.js';
+import { useForm } from '../../Components/useForm.js';
+import { useStores } from '../../Stores/context.js';
+import { supporters as text } from '../../Strings/supporters.js';
+import { useRefresh } from '../useRefresh.js';
+import { RemoveLink } from './RemoveLink.js';
+
+/** @param {{ link: import('#core/supporters.js').SupporterLink }} props */
+function NewLink({ link }) {
+  const { supporters } = useStores();
+  const keep = useForm({}, () => supporters.acknowledge(link.id));
+  const { title, message } = text.newLink;
+  return (
+    <Banner icon={HeartHandshake} title={title(link)} message={message}>
+      <Banner tone="danger" message={keep.error} />
+      <Row wrap>
+        <Button title={text.newLink.keep} kind="secondary" small onPress={keep.submit} />
+        <RemoveLink link={link} />
+      </Row>
+    </Banner>
+  );
 }
+
+/** A code can reach the wrong person, so each new link stays in view until the owner has seen it. */
+export const NewLinkNotice = observer(function NewLinkNotice() {
+  const { supporters } = useStores();
+  useRefresh(supporters.refresh);
+  return supporters.unacknowledged.map((link) => <NewLink key={link.id} link={link} />);
+});

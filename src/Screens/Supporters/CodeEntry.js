@@ -1,0 +1,38 @@
+import { observer } from 'mobx-react';
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+import { Card } from '../../Components/Card.js';
+import { TextField } from '../../Components/TextField.js';
+import { useForm } from '../../Components/useForm.js';
+import { useStores } from '../../Stores/context.js';
+import { supporters as strings } from '../../Strings/supporters.js';
+
+const text = strings.home;
+
+export const CodeEntry = observer(
+  /** @param {{ onRedeemed: () => void, autoFocus: boolean }} props */
+  function CodeEntry({ onRedeemed, autoFocus }) {
+    const { supporters, me } = useStores();
+    const form = useForm({ code: '' }, async ({ code }) => {
+      await supporters.redeem(code);
+      form.reset();
+      onRedeemed();
+    });
+    return (
+      <Card>
+        <TextField
+          label={text.code}
+          hint={text.codeHint(me.user.displayName)}
+          inputMode="numeric"
+          autoComplete="off"
+          autoFocus={autoFocus}
+          enterKeyHint="go"
+          onSubmitEditing={form.submit}
+          {...form.field('code')}
+        />
+        <Banner tone="danger" message={form.error} />
+        <Button title={text.redeem} busy={form.busy} onPress={form.submit} />
+      </Card>
+    );
+  },
+);

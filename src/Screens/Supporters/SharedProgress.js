@@ -1,0 +1,29 @@
+import Sprout from 'lucide-react-native/icons/sprout';
+import { BadgeRow } from '../../Components/BadgeRow.js';
+import { Banner } from '../../Components/Banner.js';
+import { Card } from '../../Components/Card.js';
+import { DayCounter } from '../../Components/DayCounter.js';
+import { Text } from '../../Components/Text.js';
+import { badges as badgeText } from '../../Strings/badges.js';
+import { supporters } from '../../Strings/supporters.js';
+
+const text = supporters.home;
+
+/** @param {{ person: import('#core/supporters.js').SupportedPerson, locale: string }} props */
+export function SharedProgress({ person: { sharedName, soberDays, badges }, locale }) {
+  if (soberDays === null)
+    return <Banner icon={Sprout} title={sharedName} message={text.noCounter} />;
+  return (
+    <>
+      <DayCounter heading={sharedName} days={soberDays} locale={locale} />
+      <Card>
+        <Text variant="subheading">{badgeText.title}</Text>
+        {badges.length > 0 ? (
+          <BadgeRow badges={badges} />
+        ) : (
+          <Text tone="muted">{text.noBadges}</Text>
+        )}
+      </Card>
+    </>
+  );
+}

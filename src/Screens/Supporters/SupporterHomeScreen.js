@@ -1,0 +1,70 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { observer } from 'mobx-react';
+import { useState } from 'react';
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+import { Card } from '../../Components/Card.js';
+import { ListRow } from '../../Components/ListRow.js';
+import { Screen } from '../../Components/Screen.js';
+import { Section } from '../../Components/Section.js';
+import { Unloaded } from '../../Components/Unloaded.js';
+import { useStores } from '../../Stores/context.js';
+import { common } from '../../Strings/common.js';
+import { supporters as strings } from '../../Strings/supporters.js';
+import { useAppNavigation } from '../navigation.js';
+import { useRefresh } from '../useRefresh.js';
+import { CodeEntry } from './CodeEntry.js';
+import { SharedProgress } from './SharedProgress.js';
+
+const text = strings.home;
+
+const Following = observer(function Following() {
+  const { supporters, clock } = useStores();
+  const { data: people, error, load } = supporters.supported;
+  const [adding, setAdding] = useState(false);
+  useRefresh(load);
+  if (!people) return <Unloaded error={error} onRetry={load} />;
+  const isAlone = people.length === 0;
+  const retry = { title: common.retry, onPress: load };
+  return (
+    <>
+      {supporters.lostAccess && <Banner tone="care" message={text.ended} />}
+      {error && !isAlone && (
+        <Banner tone="care" title={text.stale} message={error.message} action={retry} />
+      )}
+      {people.map((person, place) => (
+        <SharedProgress key={place} person={person} locale={clock.locale} />
+      ))}
+      {isAlone && (
+        <Banner icon={HeartHandshake} title={text.welcome} message={text.welcomeMessage} />
+      )}
+      {isAlone || adding ? (
+        <CodeEntry autoFocus={adding} onRedeemed={() => setAdding(false)} />
+      ) : (
+        <Button title={text.another} kind="quiet" onPress={() => setAdding(true)} />
+      )}
+    </>
+  );
+});
+
+export const SupporterHomeScreen = observer(function SupporterHomeScreen() {
+  const { navigate } = useAppNavigation();
+  return (
+    <Screen>
+      <Following />
+      <Section title={text.forYou}>
+        <Card>
+          <ListRow
+            icon={BookOpen}
+            title={text.lessons}
+            detail={text.lessonsDetail}
+            onPress={() => navigate('Learn')}
+          />
+          <ListRow icon={MessageCircle} title={text.room} onPress={() => navigate('Chat')} />
+        </Card>
+      </Section>
+    </Screen>
+  );
+});

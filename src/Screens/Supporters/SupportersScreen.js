@@ -1,0 +1,54 @@
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Plus from 'lucide-react-native/icons/plus';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { observer } from 'mobx-react';
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+import { Card } from '../../Components/Card.js';
+import { EmptyState } from '../../Components/EmptyState.js';
+import { ListRow } from '../../Components/ListRow.js';
+import { Screen } from '../../Components/Screen.js';
+import { Section } from '../../Components/Section.js';
+import { Unloaded } from '../../Components/Unloaded.js';
+import { useStores } from '../../Stores/context.js';
+import { supporters as text } from '../../Strings/supporters.js';
+import { useAppNavigation } from '../navigation.js';
+import { useRefresh } from '../useRefresh.js';
+import { OpenInvite } from './OpenInvite.js';
+import { RemoveLink } from './RemoveLink.js';
+
+export const SupportersScreen = observer(function SupportersScreen() {
+  const { links, active, open } = useStores().supporters;
+  const { navigate } = useAppNavigation();
+  useRefresh(links.load);
+  const invite = () => navigate('InviteSupporter');
+  return (
+    <Screen footer={<Button title={text.invite.title} icon={Plus} onPress={invite} />}>
+      {!links.data && <Unloaded error={links.error} onRetry={links.load} />}
+      {links.data && links.error && (
+        <Banner tone="care" title={text.stale} message={links.error.message} />
+      )}
+      {links.data && active.length + open.length === 0 && (
+        <EmptyState icon={HeartHandshake} title={text.none} message={text.noneMessage} />
+      )}
+      {open.map((link) => (
+        <OpenInvite key={link.id} link={link} />
+      ))}
+      {active.length > 0 && (
+        <Section title={text.active}>
+          <Card>
+            {active.map((link) => (
+              <ListRow
+                key={link.id}
+                title={text.nameOf(link)}
+                detail={text.seenAs(link.sharedName)}
+                right={<RemoveLink link={link} />}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      <Banner icon={ShieldCheck} title={text.privacyTitle} message={text.privacy} />
+    </Screen>
+  );
+});

@@ -1,0 +1,112 @@
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { observer } from 'mobx-react';
+import { useEffect, useState } from 'react';
+import { credentialsOf, THERAPIST_LIMITS } from '#core/therapists.js';
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+import { Screen } from '../../Components/Screen.js';
+import { TextField } from '../../Components/TextField.js';
+import { useForm } from '../../Components/useForm.js';
+import { useStores } from '../../Stores/context.js';
+import { common } from '../../Strings/common.js';
+import { therapists as strings } from '../../Strings/therapists.js';
+import { PhotoField } from './PhotoField.js';
+
+/** @import { TherapistProfile } from '#core/therapists.js' */
+/** @import { ProfileDraft } from '../../Stores/TherapistStore.js' */
+
+const text = strings.form;
+
+/**
+ * @param {TherapistProfile | null} profile
+ * @returns {ProfileDraft}
+ */
+const valuesOf = (profile) => ({
+  photo: undefined,
+  name: profile?.name ?? '',
+  bio: profile?.bio ?? '',
+  specialties: strings.list(profile?.specialties ?? []),
+  languages: strings.list(profile?.languages ?? []),
+  licenceNo: profile?.licenceNo ?? '',
+});
+
+/** Sets a profile up, or edits it. What is typed is kept on the device until it is saved. */
+export const TherapistForm = observer(
+  /** @param {{ onSaved?: () => void }} props */
+  function TherapistForm({ onSaved }) {
+    const { therapists } = useStores();
+    const { profile } = therapists;
+    const [restored, setRestored] = useState(therapists.draft !== null);
+    const [draftFailed, setDraftFailed] = useState(false);
+    const form = useForm({ ...valuesOf(profile), ...therapists.draft }, async (values) => {
+      await therapists.save(values);
+      onSaved?.();
+    });
+
+    const { values, dirty } = form;
+    useEffect(() => {
+      if (!dirty && !therapists.draft) return;
+      therapists.keepDraft(values).then(
+        () => setDraftFailed(false),
+        () => setDraftFailed(true),
+      );
+    }, [therapists, values, dirty]);
+
+    async function discard() {
+      form.reset(valuesOf(profile));
+      setRestored(false);
+      await therapists.keepDraft(null).catch(() => setDraftFailed(true));
+    }
+
+    const needsRecheck =
+      profile?.status === 'verified' && credentialsOf(profile) !== credentialsOf(values);
+    const saveTitle = needsRecheck ? text.saveAndRecheck : common.save;
+    return (
+      <Screen
+        footer={
+          <>
+            <Banner tone="danger" message={form.error} />
+            <Button title={profile ? saveTitle : text.submit} onPress={form.submit} />
+          </>
+        }
+      >
+        {!profile && (
+          <Banner icon={Stethoscope} title={text.setupTitle} message={text.setupMessage} />
+        )}
+        {profile && restored && (
+          <Banner message={text.restored} action={{ title: text.discard, onPress: discard }} />
+        )}
+        {draftFailed && <Banner tone="danger" message={text.notKept} />}
+        <PhotoField storedUrl={profile?.photoUrl ?? null} {...form.field('photo')} />
+        <TextField
+          label={text.name}
+          hint={text.nameHint}
+          autoComplete="name"
+          autoCapitalize="words"
+          {...form.field('name')}
+        />
+        <TextField
+          label={text.bio}
+          hint={text.bioHint}
+          multiline
+          limit={THERAPIST_LIMITS.bio}
+          {...form.field('bio')}
+        />
+        <TextField
+          label={text.specialties}
+          hint={text.specialtiesHint}
+          {...form.field('specialties')}
+        />
+        <TextField label={text.languages} hint={text.languagesHint} {...form.field('languages')} />
+        <TextField
+          label={text.licenceNo}
+          hint={text.licenceHint}
+          autoComplete="off"
+          autoCorrect={false}
+          {...form.field('licenceNo')}
+        />
+        {needsRecheck && <Banner tone="care" title={text.recheckTitle} message={text.recheck} />}
+      </Screen>
+    );
+  },
+);

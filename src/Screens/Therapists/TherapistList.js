@@ -1,0 +1,80 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { observer } from 'mobx-react';
+import { FlatList, StyleSheet } from 'react-native';
+import { Card } from '../../Components/Card.js';
+import { EmptyState } from '../../Components/EmptyState.js';
+import { Icon } from '../../Components/Icon.js';
+import { Row } from '../../Components/Row.js';
+import { Screen } from '../../Components/Screen.js';
+import { Stack } from '../../Components/Stack.js';
+import { Text } from '../../Components/Text.js';
+import { Unloaded } from '../../Components/Unloaded.js';
+import { useStores } from '../../Stores/context.js';
+import { therapists as text } from '../../Strings/therapists.js';
+import { scaled, space } from '../../Theme/index.js';
+import { useAppNavigation } from '../navigation.js';
+import { useRefresh } from '../useRefresh.js';
+import { TherapistPortrait } from './TherapistPortrait.js';
+
+/** @param {{ therapist: import('#core/therapists.js').Therapist }} props */
+function TherapistRow({ therapist }) {
+  const { navigate } = useAppNavigation();
+  const { userId, name, specialties, languages, photoUrl, takingClients } = therapist;
+  return (
+    <Card onPress={() => navigate('Therapist', { therapistId: userId })}>
+      <Row>
+        <Row wrap gap={space.md} style={styles.filling}>
+          <TherapistPortrait photoUrl={photoUrl} size={56} />
+          <Stack gap={0} style={styles.words}>
+            <Text variant="subheading">{name}</Text>
+            <Text variant="small" numberOfLines={2}>
+              {text.list(specialties)}
+            </Text>
+            <Text variant="small" tone="muted" numberOfLines={2}>
+              {takingClients ? text.speaks(languages) : text.full}
+            </Text>
+          </Stack>
+        </Row>
+        <Icon icon={ChevronRight} tone="muted" />
+      </Row>
+    </Card>
+  );
+}
+
+export const TherapistList = observer(function TherapistList() {
+  const { data, error, load } = useStores().therapists.directory;
+  useRefresh(load);
+  if (!data?.therapists.length) {
+    return (
+      <Screen>
+        {data ? (
+          <EmptyState icon={Stethoscope} title={text.none} message={text.noneMessage} />
+        ) : (
+          <Unloaded error={error} onRetry={load} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen scroll={false}>
+      <FlatList
+        data={data.therapists}
+        keyExtractor={({ userId }) => userId}
+        renderItem={({ item }) => <TherapistRow therapist={item} />}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Text variant="small" tone="muted">
+            {text.intro}
+          </Text>
+        }
+      />
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { gap: space.md, paddingBottom: space.xl },
+  filling: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(140) },
+});

@@ -1,0 +1,101 @@
+/** @import { SupporterLink } from '#core/supporters.js' */
+
+/** @param {SupporterLink} link */
+function nameOf({ invitee, supporterName }) {
+  if (invitee && supporterName) return `${invitee} (${supporterName})`;
+  return supporterName ?? invitee ?? 'Unused code';
+}
+
+/** @param {string[]} names */
+const inWords = (names) =>
+  [names.slice(0, -1).join(', '), names[names.length - 1]].filter(Boolean).join(' and ');
+
+/** @param {string} code */
+const spaced = (code) => `${code.slice(0, 3)} ${code.slice(3)}`;
+
+export const supporters = {
+  title: 'Supporters',
+  people: 'People',
+  blocked: 'Blocked people',
+  rowDetail: 'Choose who can see your progress',
+  nameOf,
+  privacyTitle: 'They see your day count and badges',
+  privacy:
+    'Never what you are free from, your display name, cravings, moods, journal or chats. You can remove anyone at any time.',
+  none: 'Nobody can see your progress',
+  noneMessage: 'When you want someone in your corner, send them a code.',
+  active: 'Can see your progress',
+  /** @param {string} sharedName */
+  seenAs: (sharedName) => `Sees you as “${sharedName}”`,
+  stale: 'This list may be out of date.',
+
+  invite: {
+    title: 'Invite a supporter',
+    invitee: 'Who is it for? (optional)',
+    inviteeHint: 'Only you see this.',
+    sharedName: 'Name they will see (optional)',
+    sharedNameHint:
+      'Supporters use the community rooms too, so choose something other than your display name.',
+    create: 'Create code',
+    spaced,
+    /** @param {string} code */
+    spoken: (code) => `Invite code ${[...code].join(' ')}`,
+    /** @param {string} invitee */
+    for: (invitee) => `Code for ${invitee}`,
+    unnamed: 'Your code',
+    /** @param {string} when */
+    expires: (when) => `Works once, until ${when}.`,
+    elsewhere:
+      'The code shows only on the device that made it. Cancel it if you no longer have it.',
+    share: 'Share code',
+    copy: 'Copy invitation',
+    copied: 'Copied. Paste it into a message.',
+    notShared: 'That did not work. You can read the code out, or type it into a message.',
+    cancel: 'Cancel code',
+    /** @type {(code: string, address: string, hours: number) => string} */
+    message: (code, address, hours) =>
+      `I would like to share my progress with you. Sign in at ${address} as a supporter and enter the code ${spaced(code)}. It works once, within ${hours} hours.`,
+  },
+
+  remove: {
+    action: 'Remove',
+    /** @param {SupporterLink} link */
+    label: (link) => `Remove ${nameOf(link)}`,
+    /** @param {SupporterLink} link */
+    question: (link) => `Remove ${nameOf(link)}?`,
+    message: 'They will no longer see your progress. We send them no message about it.',
+  },
+
+  newLink: {
+    /** @param {SupporterLink} link */
+    title: (link) => `${nameOf(link)} can now see your progress`,
+    message: 'They used your code, and see only your day count and badges. Not who you expected?',
+    keep: 'Keep',
+  },
+
+  /** @param {SupporterLink[]} links */
+  resetSeenBy: (links) => `${inWords(links.map(nameOf))} will see your day count start again.`,
+  resetSeenByCode: 'Anyone who uses a code you have sent will see your new day count.',
+  resetKeepsNote: 'Your note stays private.',
+  manage: 'Manage supporters',
+
+  home: {
+    welcome: 'Follow someone’s progress',
+    welcomeMessage:
+      'Ask them for a 6-digit invite code, from Supporters in their Settings. You will see their day count and badges, and nothing else.',
+    ended:
+      'You no longer have access to someone’s progress. People can change what they share at any time.',
+    code: 'Invite code',
+    /** @param {string} displayName */
+    codeHint: (displayName) => `They will see your display name, ${displayName}.`,
+    redeem: 'Use code',
+    another: 'Enter another code',
+    noCounter: 'They have not set up their counter yet.',
+    noBadges: 'Their first badge is on its way.',
+    stale: 'This may be out of date.',
+    forYou: 'Support for you',
+    lessons: 'Lessons for supporters',
+    lessonsDetail: 'How to help, and how to look after yourself',
+    room: 'Talk with other supporters',
+  },
+};
