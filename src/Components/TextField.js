@@ -12,10 +12,11 @@ import { Text } from './Text.js';
 /** @import { StyleProp, TextInputProps, ViewStyle } from 'react-native' */
 
 const LINE_HEIGHT = 22;
+const COUNT_SHOWS_FROM = 0.75;
 
 /**
  * A multiline field grows with its text from `rows` lines, or with `fill` takes all the room left.
- * `limit` shows a count and never cuts the text.
+ * `limit` shows a count as the text nears it, and never cuts the text.
  * @param {import('./Field.js').FieldProps & Omit<TextInputProps, 'value' | 'onChange'> & {
  *   value: string | null | undefined,
  *   onChange: (value: string) => void,
@@ -92,6 +93,7 @@ export function TextField({
 
 /** @param {{ count: number, limit: number }} props */
 function Count({ count, limit }) {
+  if (count < limit * COUNT_SHOWS_FROM) return null;
   const over = count > limit;
   return (
     <Text variant="caption" align="right" tone={over ? 'danger' : 'muted'} bold={over}>

@@ -1,6 +1,6 @@
 export const setup = {
   title: 'Your counter',
-  intro: 'Only you can see this, and you can change any of it later.',
+  intro: 'Other members never see this. You can change any of it later.',
   label: 'What are you staying free from?',
   labelPlaceholder: 'Alcohol, gambling, nicotine…',
   start: 'When did you start?',

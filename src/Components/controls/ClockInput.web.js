@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { space } from '../../Theme/index.js';
 import { useInputCss } from './useInputCss.js';
 
 /** Without a limit, browsers take six digits for the year. */
@@ -21,7 +22,7 @@ export const ClockInput = ({ mode, label, value, onChange, invalid, described })
       aria-label={label}
       max={mode === 'date' ? LAST_DATE : undefined}
       onChange={(event) => onChange(event.target.value)}
-      style={css}
+      style={{ ...css, paddingRight: space.xs }}
       {...described}
     />
   );
