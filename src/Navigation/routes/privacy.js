@@ -2,3 +2,6 @@
 
 /** @type {Route[]} */
 export const privacyRoutes = [];
+
+/** @type {Route[]} */
+export const signedOutPrivacyRoutes = [];
