@@ -47,8 +47,10 @@ export class Api {
     const { status, answer } = await this.exchange(method, path, body, options);
     if (status < 300) return answer;
 
-    const fallback = { code: 'server_error', message: errors.server };
-    const error = new ApiError(status, status < 500 ? (answer?.error ?? fallback) : fallback);
+    const refusal = answer?.error?.message
+      ? answer.error
+      : { code: 'server', message: errors.server };
+    const error = new ApiError(status, refusal);
     if (status === 401) this.session?.onSessionEnd(error.code);
     throw error;
   }
