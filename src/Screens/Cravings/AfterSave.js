@@ -1,0 +1,37 @@
+import Sprout from 'lucide-react-native/icons/sprout';
+import { observer } from 'mobx-react';
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+import { Row } from '../../Components/Row.js';
+import { useStores } from '../../Stores/context.js';
+import { cravings as strings } from '../../Strings/cravings.js';
+import { AfterUseNotice } from '../Help/AfterUseNotice.js';
+import { CrisisNotice } from '../Help/CrisisNotice.js';
+import { ListTop } from '../Logs/ListTop.js';
+import { useAppNavigation } from '../navigation.js';
+
+const text = strings.afterUse;
+
+/** @param {{ trigger: string, notes: string | null }} [craving] */
+export const wordsOf = (craving) => (craving ? `${craving.trigger}\n${craving.notes ?? ''}` : '');
+
+/** What the craving that was just saved calls for: help, safety advice, the offer of a reset. */
+export const AfterSave = observer(function AfterSave() {
+  const { cravings } = useStores();
+  const { navigate } = useAppNavigation();
+  const { justSaved } = cravings.log;
+  return (
+    <ListTop>
+      <CrisisNotice text={wordsOf(justSaved)} />
+      {cravings.offersReset && (
+        <Banner icon={Sprout} title={text.title} message={text.message}>
+          <Row wrap>
+            <Button title={text.reset} kind="secondary" small onPress={() => navigate('Reset')} />
+            <Button title={text.keep} kind="quiet" small onPress={() => cravings.declineReset()} />
+          </Row>
+        </Banner>
+      )}
+      {justSaved?.outcome === 'used' && <AfterUseNotice />}
+    </ListTop>
+  );
+});

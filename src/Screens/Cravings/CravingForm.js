@@ -1,0 +1,86 @@
+import { useRef } from 'react';
+import { LIMITS } from '#core/records/types.js';
+import { ValidationError } from '#core/validation.js';
+import { ChoiceField } from '../../Components/ChoiceField.js';
+import { Screen } from '../../Components/Screen.js';
+import { SliderField } from '../../Components/SliderField.js';
+import { TextField } from '../../Components/TextField.js';
+import { useForm } from '../../Components/useForm.js';
+import { useStores } from '../../Stores/context.js';
+import { cravings as strings } from '../../Strings/cravings.js';
+import { logs } from '../../Strings/logs.js';
+import { CrisisNotice } from '../Help/CrisisNotice.js';
+import { DeleteButton } from '../Logs/DeleteButton.js';
+import { LeaveGuard } from '../Logs/LeaveGuard.js';
+import { SaveBar } from '../Logs/SaveBar.js';
+import { WhenField } from '../Logs/WhenField.js';
+import { useAppNavigation } from '../navigation.js';
+import { wordsOf } from './AfterSave.js';
+import { TriggerField } from './TriggerField.js';
+
+/** @import { Craving } from '#core/records/types.js' */
+
+const text = strings.form;
+
+const OUTCOMES = /** @type {const} */ (['resisted', 'used']).map((value) => ({
+  value,
+  label: strings.outcomes[value],
+}));
+
+/** @param {{ craving?: Craving, occurredAt: string, fromUrge?: boolean }} props */
+export function CravingForm({ craving, occurredAt, fromUrge }) {
+  const { cravings, urge } = useStores();
+  const navigation = useAppNavigation();
+  const showLog = () =>
+    navigation.popTo('Tabs', { screen: 'Cravings', params: { screen: 'CravingLog' } });
+
+  // Saving again, by a second tap or after a failure further on, changes the same craving.
+  const saved = useRef(craving);
+  const form = useForm(
+    {
+      intensity: craving?.intensity ?? 5,
+      trigger: craving?.trigger ?? '',
+      outcome: craving?.outcome ?? 'resisted',
+      occurredAt: /** @type {string | null} */ (occurredAt),
+      location: craving?.location ?? '',
+      notes: craving?.notes ?? '',
+    },
+    async (values) => {
+      if (!values.trigger.trim()) throw new ValidationError({ trigger: text.noTrigger });
+      saved.current = await cravings.log.save(values, saved.current);
+      if (fromUrge) await urge.finish();
+      showLog();
+    },
+  );
+
+  return (
+    <Screen footer={<SaveBar title={craving ? logs.saveChanges : text.save} form={form} />}>
+      <SliderField
+        label={text.intensity}
+        min={1}
+        max={10}
+        minLabel={text.mild}
+        maxLabel={text.overwhelming}
+        {...form.field('intensity')}
+      />
+      <TriggerField {...form.field('trigger')} />
+      <ChoiceField
+        label={text.outcome}
+        look="segments"
+        options={OUTCOMES}
+        {...form.field('outcome')}
+      />
+      <WhenField timezone={craving?.timezone} {...form.field('occurredAt')} />
+      <TextField label={text.location} {...form.field('location')} />
+      <TextField label={text.notes} multiline limit={LIMITS.note} {...form.field('notes')} />
+      <CrisisNotice text={wordsOf(form.values)} />
+      {craving && (
+        <DeleteButton
+          title={text.remove}
+          onPress={() => cravings.log.remove(craving.id).then(showLog)}
+        />
+      )}
+      <LeaveGuard unsaved={form.dirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { toIso, toMillis } from '#core/time.js';
+import { useStores } from '../../Stores/context.js';
+import { cravings as text } from '../../Strings/cravings.js';
+import { Opened } from '../Logs/Opened.js';
+import { useTitle } from '../Logs/useTitle.js';
+import { CravingForm } from './CravingForm.js';
+
+/**
+ * In a browser these come from the address, so any of them may be any text.
+ * @typedef {{ id?: string, occurredAt?: string, fromUrge?: boolean | string }} Params
+ */
+
+/** @param {import('../navigation.js').ScreenProps<Params | undefined>} props */
+export function CravingFormScreen({ route }) {
+  const { cravings, clock } = useStores();
+  const { id, occurredAt = '', fromUrge } = route.params ?? {};
+  useTitle(id && text.form.editTitle);
+  if (!id) {
+    const time = toIso(toMillis(occurredAt) || clock.now());
+    return <CravingForm occurredAt={time} fromUrge={String(fromUrge) === 'true'} />;
+  }
+  return (
+    <Opened key={id} open={() => cravings.log.find(id)}>
+      {(craving) => <CravingForm craving={craving} occurredAt={craving.occurredAt} />}
+    </Opened>
+  );
+}

@@ -1,0 +1,30 @@
+import { memo } from 'react';
+import { Text } from '../../Components/Text.js';
+import { cravings as text } from '../../Strings/cravings.js';
+import { LogCaption } from '../Logs/LogCaption.js';
+import { LogRow } from '../Logs/LogRow.js';
+import { useAppNavigation } from '../navigation.js';
+
+export const CravingRow = memo(
+  /** @param {{ craving: import('#core/records/types.js').Craving }} props */
+  function CravingRow({ craving }) {
+    const { navigate } = useAppNavigation();
+    const { id, intensity, trigger, outcome, location, notes } = craving;
+    return (
+      <LogRow
+        intensity={intensity}
+        intensityLabel={text.outOfTen(intensity)}
+        title={trigger}
+        aside={
+          <Text variant="small" tone={outcome === 'resisted' ? 'primary' : 'muted'} bold>
+            {text.outcomes[outcome]}
+          </Text>
+        }
+        words={notes}
+        onPress={() => navigate('CravingForm', { id })}
+      >
+        <LogCaption type="craving" log={craving} place={location} />
+      </LogRow>
+    );
+  },
+);

@@ -1,0 +1,86 @@
+import Copy from 'lucide-react-native/icons/copy';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useState } from 'react';
+import { LIMITS } from '#core/records/types.js';
+import { Banner } from '../../Components/Banner.js';
+import { ConfirmDialog } from '../../Components/ConfirmDialog.js';
+import { Screen } from '../../Components/Screen.js';
+import { SwitchField } from '../../Components/SwitchField.js';
+import { TextField } from '../../Components/TextField.js';
+import { useForm } from '../../Components/useForm.js';
+import { useStores } from '../../Stores/context.js';
+import { journal as strings } from '../../Strings/journal.js';
+import { logs } from '../../Strings/logs.js';
+import { CrisisNotice } from '../Help/CrisisNotice.js';
+import { DeleteButton } from '../Logs/DeleteButton.js';
+import { LeaveGuard } from '../Logs/LeaveGuard.js';
+import { LogCaption } from '../Logs/LogCaption.js';
+import { SaveBar } from '../Logs/SaveBar.js';
+import { useTitle } from '../Logs/useTitle.js';
+import { useAppNavigation } from '../navigation.js';
+import { wordsOf } from './JournalScreen.js';
+import { useDraft } from './useDraft.js';
+
+const text = strings.editor;
+
+/** @param {{ editor: import('../../Stores/JournalEditor.js').JournalEditor }} props */
+export function EntryForm({ editor }) {
+  const { log } = useStores().journal;
+  const navigation = useAppNavigation();
+  const showList = () => navigation.popTo('Tabs', { screen: 'Journal' });
+  const form = useForm(editor.opening, (values) => editor.save(values).then(showList));
+  const draftFailed = useDraft(editor, form.values);
+  const [discarding, setDiscarding] = useState(false);
+  const { from } = editor;
+  const unsaved = editor.differsFromEntry(form.values);
+  useTitle(from && text.editTitle);
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Banner tone="danger" message={draftFailed && !form.error ? text.draftFailed : null} />
+          <SaveBar title={text.save} form={form} />
+        </>
+      }
+    >
+      {from && <LogCaption type="journal" log={from} />}
+      {from?.conflictOf ? (
+        <Banner icon={Copy} title={strings.copy} message={strings.copyMessage} />
+      ) : null}
+      {editor.isResumed && <Banner icon={PencilLine} message={text.resumed} />}
+      <TextField label={text.title} {...form.field('title')} />
+      <TextField
+        label={text.body}
+        placeholder={text.bodyPlaceholder}
+        multiline
+        rows={8}
+        limit={LIMITS.body}
+        {...form.field('body')}
+      />
+      <CrisisNotice text={wordsOf(form.values)} />
+      <TextField
+        label={text.tags}
+        hint={text.tagsHint}
+        autoCapitalize="none"
+        {...form.field('tags')}
+      />
+      <SwitchField label={text.milestone} {...form.field('milestone')} />
+      {unsaved && <DeleteButton title={text.discard} onPress={() => setDiscarding(true)} />}
+      {from && !unsaved && (
+        <DeleteButton title={text.remove} onPress={() => log.remove(from.id).then(showList)} />
+      )}
+      <ConfirmDialog
+        visible={discarding}
+        title={text.discardTitle}
+        message={text.discardMessage}
+        confirmTitle={text.confirmDiscard}
+        cancelTitle={logs.leave.stay}
+        danger
+        onConfirm={() => editor.discard().then(showList)}
+        onClose={() => setDiscarding(false)}
+      />
+      <LeaveGuard unsaved={unsaved && draftFailed} />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { observer } from 'mobx-react';
+import { StyleSheet, View } from 'react-native';
+import { ChipsField } from '../../Components/ChipsField.js';
+import { Row } from '../../Components/Row.js';
+import { SelectField } from '../../Components/SelectField.js';
+import { Stack } from '../../Components/Stack.js';
+import { Text } from '../../Components/Text.js';
+import { TextField } from '../../Components/TextField.js';
+import { useStores } from '../../Stores/context.js';
+import { journal as text } from '../../Strings/journal.js';
+import { scaled, space } from '../../Theme/index.js';
+
+/** No tag is blank, so this cannot be mistaken for one. */
+const ALL_TAGS = ' ';
+
+const MILESTONES = [{ value: true, label: text.milestones }];
+
+export const Filters = observer(function Filters() {
+  const { journal } = useStores();
+  const { query, tag, milestonesOnly } = journal.filter;
+  if (journal.log.entries.length === 0) return null;
+
+  // A chosen tag stays on offer after its last entry goes, so the filter never hides unexplained.
+  const tags = [...new Set([...journal.tags, ...(tag ? [tag] : [])])];
+  return (
+    <Stack gap={space.sm}>
+      <TextField
+        label={text.search}
+        hideLabel
+        placeholder={text.search}
+        inputMode="search"
+        autoCapitalize="none"
+        autoComplete="off"
+        value={query}
+        onChange={(typed) => journal.narrow({ query: typed })}
+      />
+      <Row wrap>
+        <ChipsField
+          label={text.filters}
+          hideLabel
+          options={MILESTONES}
+          value={[milestonesOnly]}
+          onChange={(chosen) => journal.narrow({ milestonesOnly: chosen.includes(true) })}
+        />
+        {tags.length > 0 && (
+          <View style={styles.tags}>
+            <SelectField
+              label={text.tag}
+              hideLabel
+              options={[
+                { value: ALL_TAGS, label: text.allTags },
+                ...tags.map((name) => ({ value: name, label: name })),
+              ]}
+              value={tag ?? ALL_TAGS}
+              onChange={(name) => journal.narrow({ tag: name === ALL_TAGS ? null : name })}
+            />
+          </View>
+        )}
+      </Row>
+      {journal.isFiltered && (
+        <Text variant="small" tone="muted" aria-live="polite">
+          {text.found(journal.found.length)}
+        </Text>
+      )}
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  tags: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(128) },
+});

@@ -1,0 +1,42 @@
+import { when } from 'mobx';
+import { observer } from 'mobx-react';
+import { useEffect, useState } from 'react';
+import { ErrorState } from '../../Components/ErrorState.js';
+import { Loading } from '../../Components/Loading.js';
+import { useStores } from '../../Stores/context.js';
+import { Opened } from '../Logs/Opened.js';
+import { EntryForm } from './EntryForm.js';
+
+/** @typedef {{ id?: string, draft?: string }} Params */
+
+/** @param {import('../navigation.js').ScreenProps<Params | undefined>} props */
+export function JournalEntryScreen({ route }) {
+  const { journal } = useStores();
+  // The form writes its draft's ids to the route, for a reload to find. They must not reopen it.
+  const [wanted] = useState(route.params ?? {});
+  const form = (
+    <Opened open={() => journal.editorFor(wanted)}>
+      {(editor) => <EntryForm editor={editor} />}
+    </Opened>
+  );
+  return wanted.id ? <AfterReadingDrafts>{form}</AfterReadingDrafts> : form;
+}
+
+/** Reads the drafts afresh, since another tab may have typed more since they were listed. */
+const AfterReadingDrafts = observer(
+  /** @param {{ children: import('react').ReactNode }} props */
+  function AfterReadingDrafts({ children }) {
+    const { stored } = useStores().journal;
+    const [read, setRead] = useState(false);
+    useEffect(() => {
+      void stored.load();
+      return when(
+        () => !stored.loading && !stored.error,
+        () => setRead(true),
+      );
+    }, [stored]);
+    if (read) return children;
+    if (!stored.error) return <Loading />;
+    return <ErrorState message={stored.error.message} onRetry={stored.load} />;
+  },
+);

@@ -1,0 +1,66 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { observer } from 'mobx-react';
+import { Button } from '../../Components/Button.js';
+import { EmptyState } from '../../Components/EmptyState.js';
+import { Screen } from '../../Components/Screen.js';
+import { useStores } from '../../Stores/context.js';
+import { journal as text } from '../../Strings/journal.js';
+import { CrisisNotice } from '../Help/CrisisNotice.js';
+import { ListTop } from '../Logs/ListTop.js';
+import { LogToast } from '../Logs/LogToast.js';
+import { useLogList } from '../Logs/useLogList.js';
+import { WhenLoaded } from '../Logs/WhenLoaded.js';
+import { useAppNavigation } from '../navigation.js';
+import { Drafts } from './Drafts.js';
+import { EntryList } from './EntryList.js';
+import { Filters } from './Filters.js';
+
+/** @param {{ title: string | null, body: string }} [entry] */
+export const wordsOf = (entry) => (entry ? `${entry.title ?? ''}\n${entry.body}` : '');
+
+export const JournalScreen = observer(function JournalScreen() {
+  const { journal } = useStores();
+  const { navigate } = useAppNavigation();
+  const { log } = journal;
+  const words = wordsOf(log.justSaved);
+  const list = useLogList(log.lastSave, { words });
+  return (
+    <Screen
+      scroll={false}
+      toast={<LogToast log={log} />}
+      footer={<Button title={text.add} icon={Plus} onPress={() => navigate('JournalEntry')} />}
+    >
+      <WhenLoaded>
+        <EntryList
+          list={list}
+          header={
+            <ListTop>
+              <CrisisNotice text={words} />
+              <Drafts />
+              <Filters />
+            </ListTop>
+          }
+          empty={<NoEntries />}
+        />
+      </WhenLoaded>
+    </Screen>
+  );
+});
+
+const NoEntries = observer(function NoEntries() {
+  const { journal } = useStores();
+  if (journal.log.entries.length > 0) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={text.noMatches}
+        message={text.noMatchesMessage}
+        action={{ title: text.clear, onPress: () => journal.clearFilter() }}
+      />
+    );
+  }
+  if (journal.draftCount > 0) return null;
+  return <EmptyState icon={NotebookPen} title={text.none} message={text.noneMessage} />;
+});

@@ -1,0 +1,15 @@
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+
+/**
+ * A failed save is told beside its button, where the person is looking.
+ * @param {{ title: string, form: { error: string | null, submit: () => unknown } }} props
+ */
+export function SaveBar({ title, form }) {
+  return (
+    <>
+      <Banner tone="danger" message={form.error} />
+      <Button title={title} onPress={form.submit} />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { detectCrisis } from '#core/index.js';
+import { Screen } from '../../Components/Screen.js';
+import { useForm } from '../../Components/useForm.js';
+import { useStores } from '../../Stores/context.js';
+import { logs } from '../../Strings/logs.js';
+import { mood as text } from '../../Strings/mood.js';
+import { CrisisNotice } from '../Help/CrisisNotice.js';
+import { DeleteButton } from '../Logs/DeleteButton.js';
+import { LeaveGuard } from '../Logs/LeaveGuard.js';
+import { Opened } from '../Logs/Opened.js';
+import { SaveBar } from '../Logs/SaveBar.js';
+import { WhenField } from '../Logs/WhenField.js';
+import { useAppNavigation } from '../navigation.js';
+import { MoodFields } from './MoodFields.js';
+
+/** @param {import('../navigation.js').ScreenProps<{ id: string }>} props */
+export function MoodFormScreen({ route: { params } }) {
+  const { moods } = useStores();
+  return (
+    <Opened key={params.id} open={() => moods.log.find(params.id)}>
+      {(mood) => <MoodForm mood={mood} />}
+    </Opened>
+  );
+}
+
+/** @param {{ mood: import('#core/records/types.js').MoodEntry }} props */
+function MoodForm({ mood }) {
+  const { log } = useStores().moods;
+  const navigation = useAppNavigation();
+
+  /** @param {boolean} [needsHelpCard] It heads the list; on the Mood tab it could be out of view. */
+  function leave(needsHelpCard) {
+    const cameFromList = navigation.getState().routes.some(({ name }) => name === 'MoodList');
+    if (cameFromList || needsHelpCard) navigation.popTo('MoodList');
+    else navigation.popTo('Tabs', { screen: 'Mood' });
+  }
+
+  const form = useForm(
+    {
+      emotionId: mood.emotionId,
+      intensity: mood.intensity,
+      why: mood.why ?? '',
+      loggedAt: /** @type {string | null} */ (mood.loggedAt),
+    },
+    async (values) => {
+      await log.save(values, mood);
+      leave(detectCrisis(values.why) !== null);
+    },
+  );
+
+  return (
+    <Screen footer={<SaveBar title={logs.saveChanges} form={form} />}>
+      <MoodFields
+        emotion={form.field('emotionId')}
+        intensity={form.field('intensity')}
+        why={form.field('why')}
+      />
+      <CrisisNotice text={form.values.why} />
+      <WhenField timezone={mood.timezone} {...form.field('loggedAt')} />
+      <DeleteButton title={text.remove} onPress={() => log.remove(mood.id).then(() => leave())} />
+      <LeaveGuard unsaved={form.dirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { observer } from 'mobx-react';
+import { toIso } from '#core/time.js';
+import { ValidationError } from '#core/validation.js';
+import { useForm } from '../../Components/useForm.js';
+import { useStores } from '../../Stores/context.js';
+import { mood as text } from '../../Strings/mood.js';
+import { CrisisNotice } from '../Help/CrisisNotice.js';
+import { SaveBar } from '../Logs/SaveBar.js';
+import { MoodFields } from './MoodFields.js';
+
+const BLANK = { emotionId: '', intensity: 3, why: '' };
+
+export const NewMood = observer(function NewMood() {
+  const { moods, clock } = useStores();
+  const form = useForm(BLANK, async (values) => {
+    // The second tap of a double tap finds the form already cleared.
+    if (!values.emotionId && moods.log.announcesSave) return;
+    if (!values.emotionId) throw new ValidationError({ emotionId: text.noEmotion });
+    await moods.log.save({ ...values, loggedAt: toIso(clock.now()) });
+    form.reset();
+  });
+  return (
+    <>
+      <MoodFields
+        emotion={form.field('emotionId')}
+        intensity={form.field('intensity')}
+        why={form.field('why')}
+      />
+      <CrisisNotice text={form.values.why || (moods.log.justSaved?.why ?? '')} />
+      <SaveBar title={text.save} form={form} />
+    </>
+  );
+});
