@@ -1,0 +1,19 @@
+import sharp from 'sharp';
+
+export const OWN_PROFILE = '/v1/me/therapist-profile';
+
+export const sampleProfile = {
+  name: 'Sample Therapist',
+  bio: 'A sample bio.',
+  specialties: ['Alcohol', 'Trauma'],
+  languages: ['English'],
+  licenceNo: 'LIC 4821-X',
+};
+
+/** A picture with a red left half and a blue right half, as a sharp pipeline. */
+export function samplePicture(width = 800, height = 600) {
+  const block = (width, background) => ({ create: { width, height, channels: 3, background } });
+  return sharp(block(width, 'blue')).composite([
+    { input: block(width / 2, 'red'), left: 0, top: 0 },
+  ]);
+}
