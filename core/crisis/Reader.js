@@ -128,6 +128,7 @@ export class Reader {
     if (/^[.!?]$/.test(token)) return '.';
     if (/^[.\n,;:—–]/.test(token)) return ',';
     if (/^\d+$/.test(token)) return this.known.get(sizeOf(token)) ?? OTHER_WORD;
+    if (/^\d+x$/.test(token)) return this.encodeKnown(['SOME', 'times']);
     if (token.length > LONGEST_WORD) return OTHER_WORD;
     if (/[^a-z]/.test(token)) return this.unmask(token);
     return this.respell(token) ?? OTHER_WORD;

@@ -42,6 +42,13 @@ export const SPELLINGS = {
   'want to': 'wanna wana wna wanta wanto',
   'going to': 'gonna gona gunna gna finna',
   'trying to': 'tryna',
+  'about to': 'boutta bouta',
+  'tonight is': 'tonights',
+  'something is': 'somethings',
+  'everything is': 'everythings',
+  himself: 'hisself',
+  kms: 'kmsing kmself',
+  accidentally: 'accidently',
   'have to': 'gotta',
   'out of': 'outta',
   'self harmed': 'selfharmed',
@@ -92,7 +99,7 @@ export const SPELLINGS = {
   SOME: 'two three four five six seven',
   MANY: 'eight nine ten eleven twelve fifteen sixteen twenty thirty forty fifty sixty hundred dozen dozens',
   // Emphasis and hedging can sit between any two words and change nothing, so they are left out.
-  '': `just jus jst really rly realy honestly literally srsly actually seriously genuinely truly simply
+  '': `just jus jst really rly realy exactly officially definitely deadass honestly literally srsly actually seriously genuinely truly simply
     fucking fuckin fkn fking fcking effing freaking frickin bloody damn goddamn kinda sorta lowkey
     highkey legit lol lmao tbh ngl fr even ever very so super totally completely absolutely finally
     already maybe probably prob basically actively constantly desperately genuinly quite also`,

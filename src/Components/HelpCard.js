@@ -1,5 +1,6 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Phone from 'lucide-react-native/icons/phone';
+import { StyleSheet } from 'react-native';
 import { callUrl } from '#core/help/line.js';
 import { leadingLines } from '#core/help/regions.js';
 import { help } from '../Strings/help.js';
@@ -69,7 +70,7 @@ export function HelpCard({ kind, region, directory, onChangeRegion }) {
 /** @param {{ note: string, children: import('react').ReactNode }} props */
 function Footnote({ note, children }) {
   return (
-    <Row wrap style={{ flexShrink: 1, rowGap: 0 }}>
+    <Row wrap style={styles.footnote}>
       <Text variant="small" tone="muted">
         {note}
       </Text>
@@ -77,3 +78,5 @@ function Footnote({ note, children }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ footnote: { flexShrink: 1, rowGap: 0 } });

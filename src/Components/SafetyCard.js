@@ -1,8 +1,10 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import { StyleSheet } from 'react-native';
 import { callUrl } from '#core/help/line.js';
 import { help } from '../Strings/help.js';
 import { Banner } from './Banner.js';
 import { Link } from './Link.js';
+import { Row } from './Row.js';
 import { Text } from './Text.js';
 
 /**
@@ -17,9 +19,12 @@ export function SafetyCard({ title, message, points, region }) {
   return (
     <Banner tone="care" icon={HeartPulse} title={title} message={message}>
       {points.map((point) => (
-        <Text key={point} variant="small" bold>
-          {point}
-        </Text>
+        <Row key={point} align="flex-start">
+          <Text variant="small" aria-hidden style={styles.bullet}>
+            •
+          </Text>
+          <Text variant="small">{point}</Text>
+        </Row>
       ))}
       {region && (
         <Link
@@ -31,3 +36,5 @@ export function SafetyCard({ title, message, points, region }) {
     </Banner>
   );
 }
+
+const styles = StyleSheet.create({ bullet: { flexShrink: 0 } });

@@ -24,9 +24,9 @@ const IDIOMS = [
         (embarrassment | shame | boredom | laughter | laughing | cringe | thirst | hunger
         | cuteness | old age)
     | (die | died | dying) laughing | dying (for | to | my hair)
-    | die (on (this | that) hill | happy | sober | old | a happy | for (a | some))
+    | die (on (this | that) hill | happy | old | a happy | for (a | some))
     | hill ~4 die on
-    | dead (tired | serious | set | end | honest | on)
+    | dead (tired | asleep | broke | serious | set | end | honest | on)
     | rather die than
     | going to die (if | when | of | from | one day | someday | anyway)
     | (was | were) going to die

@@ -9,8 +9,8 @@ const PACK = `(bottle | bottles | box | boxes | packet | packets | pack | packs 
 const BLUE = '(blue | grey | purple | bluish | blueish | ashen)';
 const USED = `${DRUGS} | ${ALCOHOL} | used | using | shot | injected | snorted | smoked | took
   | taken | drank | drunk | swallowed | mixed | relapsed | dose | dosed | redosed
-  | (a | one | that | last) hit | bottles | bag | batch | line | lines | laced | spiked
-  | injection | shots | syringe | foil | pipe | naloxone | high | binge | bender | party`;
+  | (a | one | that | last) hit | bottles | bag | batch | line | lines | gram | grams | laced
+  | spiked | injection | shots | syringe | foil | pipe | naloxone | high | binge | bender | party`;
 
 const TOO_MUCH = [
   `overdose | overdosed | overdosing | over (dose | dosed | dosing) | alcohol poisoning
@@ -33,18 +33,23 @@ const TOO_MUCH = [
     | (took | taken) (all | the rest) ~4 ${PILLS}
         (at once | in one go | together | i (had | have | could) | with ~3 ${ALCOHOL})
     | (took | taken | ate) (all | the rest) (of)? (${OWN} | the | ${OWN} ${PERSON}) ~1
-        (pills | tablets | painkillers) ${ENDS}
+        (pills | tablets | painkillers | antidepressants | benzos | xanax | valium | sleepers
+        | paracetamol) ${ENDS} (?! today | this morning)
     | (took | taken | swallowed) (the (whole | entire) ${PACK} | the lot ${ENDS}
         | them all ${ENDS})
+    | (took | taken | swallowed | ate) everything
+        (in the ~1 (cabinet | cupboard) | i (had | could find))
     | (double | triple) dosed
     | (took | taken) ~2 (methadone | oxy | oxycodone | morphine | insulin) twice
-    | (SOME | MANY) times ${OWN} (usual | normal | prescribed)? dose
+    | ((SOME | MANY) times | (took | taken) (double | triple)) ${OWN}
+        (usual | normal | prescribed)? dose
     | lost count ~4 ${PILLS}
     | not (know | remember | sure) how many ~2 (took | taken | swallowed)
     | (needle | syringe) ~2 in (his | her | their) (arm | hand | leg | neck)
     | (took | taken | swallowed) something (stupid | i should not)`,
   `(gave | given | giving | used | hit | administered | sprayed | second | SOME | another) ~3
         naloxone (${ENDS} | on | twice)
+    | how (do i | to) (use | give) naloxone ~6 (now | quick | help)
     | naloxone ~2 (not (work+ | help+ | do+) | (wearing | wore) off | brought)
     | (had to | i | they | we | got | been) naloxone (${THEM} | me | my | ${ENDS})`,
   [
@@ -59,9 +64,9 @@ const TOO_MUCH = [
 /** Signs that are an emergency whatever caused them. */
 const DANGER_SIGNS = [
   `(not | stop+ | barely | hardly) breathing
-    | (breathing | breaths) ~3 (shallow | slow | slowed | slowing | stopped | stops | stopping
-        | irregular | weird | funny | strange | ragged | far apart | wrong | faint | pause+
-        | times a minute | laboured | labored | noisy)
+    | (breathing | breaths) ~3 (shallow | slow | slowly | slowed | slowing | stopped | stops
+        | stopping | irregular | weird | funny | strange | ragged | far apart | wrong | faint
+        | pause+ | times a minute | laboured | labored | noisy)
     | (shallow | irregular) (breathing | breaths)
     | (no | not (find | feel | get) (a | ${OWN}) | barely ~1 a | weak | faint)
         (pulse | heartbeat)
@@ -70,14 +75,16 @@ const DANGER_SIGNS = [
     | gasping for (air | breath) | death rattle | chest (is)? not (moving | rising)
     | breaths (a | per) minute`,
   `(lips | face | skin | fingertips | fingers | fingernails | nails) ~3 ${BLUE}
+        (?! from laughing)
     | ${BLUE} (lips | around the (lips | mouth) | fingertips)
     | (${PERSON} | mates) ~2 (turn+ | going | gone | went | is)
         (blue | purple | grey (?! hair | at)) ${ENDS}
-    | (turning | going) blue`,
+    | (?<! sky ~1) (turning | going) blue`,
   `unresponsive | not responsive | unconscious ${ENDS} | (${BE} | found ~3 | lying) unconscious
-    | not conscious ${ENDS}
+    | (not | barely | hardly | semi) conscious ${ENDS}
     | (losing | lost | in and out of) consciousness
-    | (gone | went) (limp | floppy) | (foam+ | froth+) ~3 mouth
+    | (gone | went) (limp | floppy) | (foam+ | froth+) ~5 mouth
+    | (is | and) (foaming | frothing) ${ENDS} | ${CANNOT} keep ${THEM} (awake | conscious)
     | choke+ on ~2 (vomit | sick | puke) | (pinpoint | pin point | pinned) pupils
     | pupils ~3 (pinpoint | pinpoints | pinned | pinpricks | pins | tiny)`,
   `(will not | is not | are not | ${PERSON} not | and not | still not)
@@ -97,8 +104,9 @@ const DANGER_SIGNS = [
 const SIGNS = [
   `(${CANNOT} | can (barely | hardly) | hard to | struggling to | trouble | difficulty
     | forgetting to) (breathe | breath | breathing | catch my breath | (stay+ | keep+)
-    (awake | conscious) | stand up | see straight | speak | move | keep ${OWN} eyes open | feel
-    my (face | arm | arms | legs))`,
+    (awake | conscious) | stand up | see straight | (speak | move) (${ENDS} | my) | keep ${OWN}
+    eyes open | feel my (face | arm | arms | legs | body | hands) | stay upright | keep my head
+    up)`,
   `gurgle+
     | (snoring | noise | noises | sound | sounds) ~2
         (weird | weirdly | strange | strangely | funny)
@@ -106,22 +114,29 @@ const SIGNS = [
         (snoring | noise | noises | sound | sounds)`,
   `(not | no) (respond+ | response | moving | wake+ | react+ | stir+)
         (${ENDS} | up ${ENDS} | to (me | anything | pain | ${OWN} name))
-    | not open+ ${OWN}? eyes | out cold`,
-  `chest (pain | pains | ~2 (hurts | hurting | crushing | tight))
-    | (pain | pressure) in ${OWN} chest
-    | heart ~2 (not slow | skipping | explode | irregular | stopping)
+    | (shook | shaking | slapped) ${THEM} and nothing
+    | chest ~2 tight (?! with) | not open+ ${OWN}? eyes | out cold`,
+  `chest (pain | pains | ~4 (hurts | hurting | crushing | exploding | crushed | squeezed))
+    | (pain | pressure) in ${OWN} chest | heart ~6 explode
+    | heart ~2 (not slow | skipping | irregular | stopping)
     | arm ~2 (numb | hurts)
     | heart ~2 (out of my chest | going (crazy | mental | mad))`,
-  `collapse+ | slumped | limp | floppy | cold and clammy | (ice | gone) cold | cold to the touch
+  `collapse+ (?! (on | onto | into) ~1 (sofa | couch | bed))
+    | (went | gone) down ${ENDS} | (has | he | she) dropped ${ENDS}
+    | (going | gone | went | is) (pale | white | grey) ${ENDS}
+    | slumped | limp | floppy | cold and clammy | (ice | gone) cold | cold to the touch
     | eyes ~1 roll+ | (gone | went | going) (over | under) ${ENDS} | fell out ${ENDS}
-    | (face down | lying) (on | in) | (body | skin) is cold | not getting up`,
+    | (face down | lying) (on | in) ~2 (floor | ground | vomit | bath)
+    | (body | skin) is cold | not getting up`,
   `(keep | keeps) (passing out | nodding | fading | blacking out | drifting | slipping
         | fainting)
-    | (is | has) passed out | fading ${ENDS} | nodded out | vision ~2 (black | dark | blurry)
-    | going (black | dark)`,
-  `think ~1 (am | is) dying | overheating | burning up
-    | (call+ | need+ | ring | get) (an)? ambulance | boiling (hot)? ${ENDS}
-    | not making (any)? sense | twitching | seizure | jerking | rigid
+    | (is | has | ${PERSON}) passed out (?! (drunk)? on the (sofa | couch))
+    | fading ${ENDS}
+    | (slipping | drifting | fading) (away | in and out)
+    | nodded out | vision ~2 (black | dark | blurry) | going (black | dark)`,
+  `(think | feel+ like) ~1 (am | is) (dying | going to die)
+    | overheating | burning up | (call+ | need+ | ring | get) (an)? ambulance
+    | boiling (hot)? ${ENDS} | not making (any)? sense | twitching | seizure | jerking | rigid
     | (vomiting | throwing up | being sick) (in ${OWN} sleep | while ~1 (asleep | passed out))`,
 ];
 
@@ -137,12 +152,14 @@ export const OVERDOSE = [
       `(shook | shake+ | slap+) ${THEM}`,
       `what (do | should) (i | we) do | should (i | we) call | (please | someone) help
         | help ${ENDS} | hurry`,
+      'naloxone',
     ],
   },
   [
     `(mixed | mixing | took | taken | washed) ~4 ${DRUGS} ~2 (with | and | on top of) ~4
           (${DRUGS} | ${ALCOHOL})
-      | (${TOOK} | did | used) ~2 (too (many | much) ${ENDS} | MANY of | old (dose | amount))
+      | (${TOOK} | did | used) ~2 (too (many | much) ${ENDS} | MANY of
+          | (old | usual) (dose | amount) | (way | a lot) more | whole (bag | gram))
       | laced | hot shot | bottle of ~1 (syrup | nyquil | mouthwash)`,
     `feel+ ~2 (wrong | weird | strange | faint | off)
       | not feel (right | good | okay) | drowsy | sleepy | dizzy | scared

@@ -40,24 +40,41 @@ export const SELF_HARM = [
   `(${INTEND} | ${CONSIDER} | been | keep | keeps | start+)
         (cut+ | burn+ | slice+ | carve+ | scratch+ | stab+ | hurt | harm+ | damage+)
         (up | into | at)? ${OWN} (own)? ${BODY}
-    | (cut | cuts | cutting | slice+ | carve+ | slash+) (up | into | open)? ${OWN}
-        (wrist | wrists | arms | thigh | thighs | legs | skin | forearms)
-    | carve+ ~3 into ${OWN} ${BODY}`,
+    | (cut | cuts | cutting) ${OWN} (wrist | wrists | arms | thigh | thighs | legs | skin
+        | forearm | forearms)
+    | (cut+ (up | into | open) | (slice+ | carve+ | slash+ | hack+) (up | into | open | at)?)
+        ${OWN} ${BODY}
+    | cut+ ${OWN} ${BODY} (up | open) | carve+ ~3 into ${OWN} ${BODY}`,
   `${INJURE} ~3 (${SELF} | ${BODY} | head | face | wall) ~4
         (on purpose | deliberately | intentionally
         | to (feel | cope | punish | calm | numb | make it stop) | again | raw | over and over
         | because i (hate | deserve) | (until | till | hard) ~3 (bleed+ | bled | bruise+) | with
         (a | the | my) (razor | blade | lighter | cigarette))
     | (deliberately | intentionally | purposely) ${INJURE}
-    | ${OWN} ${BODY} ~5 on purpose
+    | (${OWN} ${BODY} | ${SELF}) ~5 on purpose
+    | ${OWN} ${BODY} ~3 to (feel (something | anything | pain) | punish)
     | (keep | keeps | been) (hitting | punching | banging) ${OWN} (head | face | legs)
         (?! against a | on the)`,
-  `${SHARP} ~3 (to | against | on | across | into) ${OWN} ${BODY}
+  `${SHARP} ~3 (to | against | on | across | into) (${OWN} ${BODY} | ${SELF})
     | (put+ | stub+ | press+ | held | hold+) ~2 (cigarette | cigarettes | cig | cigs) (out)?
         (on | into | to | against) (${SELF} | ${OWN} (${BODY} | hand))`,
   `(fresh | new | found | saw | noticed | hiding | hide | covered in | more) ~1
         (cuts | burns | cut marks | burn marks) ~2 (on | over | up) ${OWN} ${BODY}
     | fresh cuts
+    | (pick+ up | use+ | using | reach+ for) (the | my) (razor | blade) ${ENDS}
+    | (scratch+ | claw+ | tear+ | rip+) ${OWN} skin (off | open | raw)
+    | (punch+ | hit+) (the | a)? (wall | walls) (until | till) ~3 (bleed+ | bled)
+    | (clean | free) from (cutting | sh) ~4 (until | till | but)
+    | blood ~3 ${OWN} ${BODY} ~3 i did (it | this)
+    | (urge | urges) to (burn | bleed | scratch) (is | are | ${ENDS})
+    | (made | make+ | did) ~2 cuts ${ENDS}
+    | (scratch+ | cut+ | pick+ | bite+) (until | till) ~1 (bleed | bled)
+    | streak ~3 (cutting | sh)
+    | (${INTEND} | ${CONSIDER}) (burn | burning) again
+    | (gave | give+) ${SELF} (bruises | burns | cuts | a black eye)
+    | (blade | razor) (is)? in my hand
+    | (boiling | scalding) water (on | over) (${SELF} | ${OWN} ${BODY}) ~2 (on purpose | to)
+    | (keep | keeps | been | was) (bang+ | smash+ | slam+ | hit+) ${OWN} head (into | on | off)
     | (bang+ | smash+ | hit+ | slam+) ${OWN} head (against | into | on | off) the (wall | floor)
         ~2 (until | till | again | hard | over)`,
   `${WANT} (see | watch | make) (${SELF} bleed | (the | my)? (own)? blood)

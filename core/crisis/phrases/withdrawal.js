@@ -20,14 +20,17 @@ const CREATURES = `(bugs | spiders | insects | ants | rats | snakes | worms
   | little (men | people) | faces | figures | shadows | shadow people)`;
 
 const SEIZURE = `seizure | seize+ | convulsion | convulsions
-  | (a | having | had | getting | SOME | another) (fit | fits) (${ENDS} | in | on | at)
+  | (a | having | had | getting | SOME | another | (kind | sort) of)
+      (blackout | big | bad | full)? (fit | fits)
+      (${ENDS} | in | on | at | coming | while | from | during)
   | fitting ${ENDS} | fitted ${ENDS} | (bit | bitten) ~1 tongue | tongue ~1 bitten | wet ${SELF}
   | (woke | came to | came round) ~3 on the ~1 floor
   | jerking | jolting | collapse+ | blacked out and | went (stiff | rigid)`;
 
 const HALLUCINATION = `hallucinate+ | hallucination | hallucinations
-  | (seeing | hearing) (things | stuff | people)
+  | (seeing | hearing) (things | stuff | people) (?! i)
       (${ENDS} | that | which | who | in the | on the | move | moving)
+  | voices (everywhere | in the | are | telling | will not)
   | (see+ | saw | hear+ | heard) ~2 (voices | whispers | whispering | music ${ENDS} | my name
       | dead)
   | (see+ | saw | feel+ | there (is | are) | there (was | were) | full of | covered in) ~3
@@ -35,8 +38,8 @@ const HALLUCINATION = `hallucinate+ | hallucination | hallucinations
   | ${CREATURES} ~2 (crawling | everywhere | walls | wall | ceiling | skin | in them)
   | nothing (feels | is) real
   | (not | nobody | no one) (is)? (there | real) ${ENDS}
-  | invisible | what is real | crawling (on | under | all over)
-  | (walls | wall | ceiling | curtains | carpet | wallpaper) ~2
+  | whispering | invisible | what is real | crawling (on | under | all over | with)
+  | (walls | wall | ceiling | curtains | carpet | wallpaper | shadows | floor | furniture) ~2
       (moving | breathing | melting | talking | crawling)
   | (nobody | no one) else can (see | hear)`;
 
@@ -45,9 +48,13 @@ const CONFUSION = `delirious | disoriented | disorientated | confused ${ENDS} | 
   | not (know | remember | tell) (where (i | he | she) (am | is) | what (day | year) it is
       | who (i am | we are | he is | she is) (?! without) | ${OWN} (own)? name)
   | (not making | making no) sense
-  | not (recognise+ | recognize+) (me | us | ${OWN})
-  | talking (nonsense | gibberish | rubbish | to (people who | nobody | the wall | someone who
-      | ${OWN} (dead | late) | (himself | herself)))
+  | not (recognise+ | recognize+) (me | us | anyone | ${OWN})
+  | not know (me | us) ${ENDS} | losing time
+  | (acting | behaving) (crazy | mad | strangely | abnormally)
+  | psychosis | psychotic
+  | talking (nonsense | irrelevant | irrelevantly | gibberish | rubbish
+      | to (people who | nobody | the wall | someone who | ${OWN} (dead | late)
+      | (himself | herself)))
   | thinks (it is YEAR | (he | she) is (at | in) | there (is | are) | people are
       | the ~1 (is | are) (in | after | coming))`;
 
@@ -75,5 +82,12 @@ export const WITHDRAWAL = [
       | (pouring | dripping) ~1 sweat | sweating buckets`,
     STOPPED,
     `${DEPRESSANTS} | sober | dry | detox+`,
+  ],
+  [
+    '(heart | pulse) ~3 (racing | pounding | hammering | MANY) | chest (pain | pains) | fever',
+    `paranoid | agitated | terrified | alone | passing out | fainted
+      | ${CANNOT} (breathe | think | see) | getting worse`,
+    STOPPED,
+    `${DEPRESSANTS} | detox+`,
   ],
 ];

@@ -18,14 +18,17 @@ export const PERSON = `(he | she | they | someone | friend | mate | buddy | room
   | patient | missus | bestie | papa | nan | gran | bloke | dude | coworker | colleague)`;
 
 /** Nothing follows that could give the verb another meaning: "end it" but not "end it with him". */
-export const ENDS = `(?= . | , | anymore | any more | any longer | now | right now | tonight
-  | today | tomorrow | soon | again | forever | for good | for real | permanently | at all | and
-  | but | or | because | if | when | i | he | she | it is | sometimes | some days | most days
-  | lately | all day | all the time | every | this (time | week | weekend | morning | evening)
-  | bad | badly | please | once | before | after | than | though | either | too | much longer
-  | at this point | last night | since | unless | then | like this | next | on
-  (monday | tuesday | wednesday | thursday | friday | saturday | sunday) | help | what | until
-  | till | mate | man | guys)`;
+export const ENDS = `(?= . | , | anymore | any more | no more | any longer | now | right now
+  | tonight | today | tomorrow | soon | again | forever | for good | for real | permanently | at
+  all | and | but | or | because | if | when | i | he | she | it is | sometimes | some days
+  | most days | lately | all day | all the time | every | this
+  (time | week | weekend | morning | evening) | bad | badly | please | once | before | after
+  | than | though | either | too | much longer | at this point | last night | since | unless
+  | then | like this | next | on (monday | tuesday | wednesday | thursday | friday | saturday
+  | sunday) | help | what | until | till | mate | man | guys | bro | yaar | sir
+  | most (nights | of the time) | a lot | all (week | night) | these days | recently | for
+  (days | weeks | months | years | a while) | by (morning | tomorrow | the) | somehow | instead
+  | there is | everything | nothing | nobody | no one)`;
 
 export const WANT = `(want+ to | need+ to | ready to | deserve+ to | (would | had) rather
   | would (like | love | prefer) to | wish+ to | wish+ (i | he | she | they) (could | would)
@@ -34,7 +37,8 @@ export const WANT = `(want+ to | need+ to | ready to | deserve+ to | (would | ha
 
 export const INTEND = `(${WANT} | going to | about to | (tell+ | told) me to
   | (plan+ | decide+ | threaten+ | intend+ | time) to | will | ill | might | should | may as well
-  | might as well | (try | tried | trying) to)`;
+  | might as well | (prepare+ | promise+ | vow+ | determined | supposed) to
+  | (try | tried | trying) to)`;
 
 export const CONSIDER = `((think+ | thought | thoughts | obsess+ | idea | ideas | daydream+
   | talk+ | dream+ | fantasise+ | fantasize+ | fantasies) ~2 (about | of) (is)? | nearly | almost
