@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './src/App.js';
+import { push } from './src/Platform/push';
 
+push.acceptInBackground();
 registerRootComponent(App);

@@ -22,7 +22,7 @@ export const ENTITLEMENT_CHANGED = 'entitlementChanged';
  * @param {Pick<Entitlement, 'manualGrant' | 'manualGrantUntil'>} entitlement
  * @param {Instant} now
  */
-export function grantRuns({ manualGrant, manualGrantUntil }, now) {
+function grantRuns({ manualGrant, manualGrantUntil }, now) {
   return manualGrant && (manualGrantUntil === null || toMillis(manualGrantUntil) > toMillis(now));
 }
 

@@ -1,9 +1,14 @@
+import { z } from 'zod';
+import { uuid } from './fields.js';
 import { DAY, MINUTE, toIso, wallTime } from './time.js';
 
-/**
- * What a push is about, and so which screen a tap on it opens.
- * @typedef {{ kind: 'reminder' } | { kind: 'message', roomId: string }} PushData
- */
+/** What a push is about, and so which screen a tap on it opens. */
+export const pushData = z.union([
+  z.object({ kind: z.literal('reminder') }),
+  z.object({ kind: z.literal('message'), roomId: uuid }),
+]);
+
+/** @typedef {z.output<typeof pushData>} PushData */
 
 export const DEFAULT_REMINDER_TIME = '20:00';
 

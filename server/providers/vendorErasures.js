@@ -35,11 +35,11 @@ export class VendorErasures {
 
   /**
    * @param {string} subject
-   * @param {Kysely<Tables>} [db]
+   * @param {import('../db/index.js').Db} trx
    */
-  async add(subject, db = this.#db) {
+  async add(subject, trx) {
     const now = this.#context.now();
-    await db
+    await trx
       .insertInto('vendor_erasures')
       .values({ vendor: this.#vendor, subject, tryAt: toIso(now), giveUpAt: toIso(now + PATIENCE) })
       .onConflict((conflict) => conflict.doNothing())

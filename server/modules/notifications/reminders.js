@@ -6,7 +6,7 @@ import { MAX_CHANGES_PER_SYNC } from '#core/sync/protocol.js';
 import { DAY, dayNumber, HOUR, toIso } from '#core/time.js';
 import { SENT_AT_ONCE } from './Pushes.js';
 
-/** @import { Kysely } from 'kysely' */
+/** @import { Kysely, RawBuilder } from 'kysely' */
 /** @import { Context } from '../../context.js' */
 /** @import { SyncTables, Written } from '../sync/index.js' */
 /** @import { Pushes } from './Pushes.js' */
@@ -92,14 +92,15 @@ async function claim(db, userIds, { now, timezone, day }) {
 async function notCheckedIn(db, userIds, { now, day }) {
   if (userIds.length === 0) return [];
   // Joining the type to '' stops it being looked up by key, which would walk every log of a type.
-  /** @type {{ rows: { userId: string, listedAt: string, json: string }[] }} */
-  const { rows } = await sql`
+  /** @type {RawBuilder<{ userId: string, listedAt: string, json: string }>} */
+  const recentLogs = sql`
     select records."userId", "listedAt", json from sync_counters cross join records
     where sync_counters."userId" in (${sql.join(userIds)})
       and records."userId" = sync_counters."userId"
       and seq > counter - ${sql.lit(MAX_CHANGES_PER_SYNC)}
       and "listedAt" > ${toIso(now - 2 * DAY)}
-      and type || '' in (${sql.join(LOG_TYPES)})`.execute(db);
+      and type || '' in (${sql.join(LOG_TYPES)})`;
+  const { rows } = await recentLogs.execute(db);
   const today = rows.filter(
     ({ listedAt, json }) => dayNumber(listedAt, JSON.parse(json).timezone) === day,
   );

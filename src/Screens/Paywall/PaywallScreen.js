@@ -1,11 +1,47 @@
-import { Banner } from '../../Components/Banner.js';
+import { observer } from 'mobx-react';
+import { useEffect, useState } from 'react';
+import { Button } from '../../Components/Button.js';
+import { Link } from '../../Components/Link.js';
+import { Row } from '../../Components/Row.js';
 import { Screen } from '../../Components/Screen.js';
+import { useStores } from '../../Stores/context.js';
+import { PaywallStore } from '../../Stores/PaywallStore.js';
 import { premium as text } from '../../Strings/premium.js';
+import { useAppNavigation } from '../navigation.js';
+import { OperatorLinks } from '../Settings/OperatorLinks.js';
+import { Greeting } from '../Welcome/Greeting.js';
+import { Benefits } from './Benefits.js';
+import { Offer } from './Offer.js';
+import { sourceOfPremium } from './sourceOfPremium.js';
 
-export function PaywallScreen() {
+export const PaywallScreen = observer(function PaywallScreen() {
+  const stores = useStores();
+  const { premium, me } = stores;
+  const { goBack } = useAppNavigation();
+  const [paywall] = useState(() => new PaywallStore(stores));
+  useEffect(() => void paywall.load(), [paywall]);
+
+  if (premium.active) {
+    const manageUrl = premium.customer?.manageUrl;
+    return (
+      <Screen footer={<Button title={text.done} onPress={goBack} />}>
+        <Greeting headline={text.active} message={sourceOfPremium(stores)} />
+        <Benefits role={me.user.role} />
+        {manageUrl && (
+          <Row justify="center">
+            <Link title={text.manage} url={manageUrl} />
+          </Row>
+        )}
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      <Banner message={text.unavailable} />
+      <Greeting headline={text.headline} message={text.staysFree} />
+      <Benefits role={me.user.role} />
+      <Offer paywall={paywall} />
+      <Button kind="quiet" tone="muted" title={text.notNow} onPress={goBack} />
+      <OperatorLinks />
     </Screen>
   );
-}
+});

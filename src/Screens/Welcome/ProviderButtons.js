@@ -1,3 +1,30 @@
-export function ProviderButtons() {
-  return null;
-}
+import { observer } from 'mobx-react';
+import { useEffect, useState } from 'react';
+import { Banner } from '../../Components/Banner.js';
+import { Loading } from '../../Components/Loading.js';
+import { Stack } from '../../Components/Stack.js';
+import { Text } from '../../Components/Text.js';
+import { useAppStores } from '../../Stores/context.js';
+import { ProviderStore } from '../../Stores/ProviderStore.js';
+import { providers as text } from '../../Strings/providers.js';
+
+export const ProviderButtons = observer(function ProviderButtons() {
+  const app = useAppStores();
+  const [providers] = useState(() => new ProviderStore(app));
+  useEffect(() => providers.start(), [providers]);
+
+  const { onServer, offered, busy, error } = providers;
+  if (onServer.length === 0) return null;
+  if (busy) return <Loading label={text.signingIn} />;
+  return (
+    <Stack>
+      <Text variant="small" tone="muted" align="center">
+        {offered.length > 0 ? text.or : text.notHere(onServer)}
+      </Text>
+      <Banner tone="danger" message={error} />
+      {offered.map(({ provider, Button }) => (
+        <Button key={provider} onPress={() => void providers.signIn(provider)} />
+      ))}
+    </Stack>
+  );
+});

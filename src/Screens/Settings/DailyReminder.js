@@ -1,0 +1,60 @@
+import { observer } from 'mobx-react';
+import { useState } from 'react';
+import { DEFAULT_REMINDER_TIME } from '#core/reminders.js';
+import { Banner } from '../../Components/Banner.js';
+import { Card } from '../../Components/Card.js';
+import { SwitchField } from '../../Components/SwitchField.js';
+import { TimeField } from '../../Components/TimeField.js';
+import { useStores } from '../../Stores/context.js';
+import { reminders as text } from '../../Strings/reminders.js';
+
+/** Each change is saved as it is made. */
+export const DailyReminder = observer(function DailyReminder() {
+  const { sobriety, notifications } = useStores();
+  const saved = sobriety.profile?.reminderTime ?? null;
+  const isOn = saved !== null && !notifications.lacksPermission;
+  // What the field holds until it is saved. Null while it is only half typed.
+  const [typed, setTyped] = useState(/** @type {string | null | undefined} */ (undefined));
+  const [error, setError] = useState(/** @type {string | null} */ (null));
+
+  /** @param {string | null} reminderTime */
+  async function save(reminderTime) {
+    try {
+      if (reminderTime !== sobriety.profile?.reminderTime) await sobriety.update({ reminderTime });
+      setError(null);
+      setTyped((latest) => (reminderTime === null || latest === reminderTime ? undefined : latest));
+    } catch (failure) {
+      setError(/** @type {Error} */ (failure).message);
+    }
+  }
+
+  /** @param {boolean} wanted */
+  async function turn(wanted) {
+    await save(wanted ? (saved ?? DEFAULT_REMINDER_TIME) : null);
+    if (!wanted) return;
+    await (notifications.status === 'denied'
+      ? notifications.openSettings()
+      : notifications.offer());
+  }
+
+  /** @param {string | null} time */
+  function type(time) {
+    setTyped(time);
+    if (time) void save(time);
+  }
+
+  return (
+    <Card>
+      <SwitchField label={text.daily} hint={text.dailyHint} value={isOn} onChange={turn} />
+      {isOn && (
+        <TimeField
+          label={text.time}
+          value={typed === undefined ? saved : typed}
+          hint={typed === null ? text.incomplete(saved) : undefined}
+          onChange={type}
+        />
+      )}
+      <Banner tone="danger" message={error} />
+    </Card>
+  );
+});
