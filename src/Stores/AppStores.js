@@ -1,6 +1,7 @@
 import { Device } from '../Services/Device.js';
 import { ClockStore } from './ClockStore.js';
 import { HelpStore } from './HelpStore.js';
+import { releaseVendorsWhileSignedOut } from './releaseVendors.js';
 import { SessionStore } from './SessionStore.js';
 
 /** @import { Platform } from '../Platform/index.js' */
@@ -21,8 +22,10 @@ export class AppStores {
     const stopClock = this.clock.start();
     const reopen = () => void this.session.open();
     const stopWatching = this.platform.windows.onAnnounce('session', reopen);
+    const stopReleasing = releaseVendorsWhileSignedOut(this);
     reopen();
     return () => {
+      stopReleasing();
       stopClock();
       stopWatching();
       this.session.closeStores();
