@@ -15,7 +15,7 @@ const SPELT_OUT = /\b[a-z](?:[.\-/_][a-z]\b){1,9}|\bk m s\b/g;
 // Without its apostrophe this would be "odd".
 const PAST_OD = /\bo\.?d\.?['’`-]e?d\b/gi;
 const TWO_FOR_TO = /\b(want|wants|going|need|ready|trying|reason) 2\b/g;
-const TOKEN = /[a-z0-9$@]+(?:[*!#|]{1,6}[a-z0-9$@]+|\*{1,6})?|\.{2,}|[.!?\n,;:—–]/g;
+const TOKEN = /[a-z0-9$@]+(?:[*!#|]{1,6}[a-z0-9$@]+){0,3}\*{0,6}|\.{2,}|[.!?\n,;:—–]/g;
 // No phrase spans more than ten repeats, so the rest need not be searched.
 const LONG_REPEAT = /(.{1,4}?)\1{10,}/g;
 const LONGEST_WORD = 40;

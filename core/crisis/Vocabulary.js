@@ -10,7 +10,8 @@ const PHRASE_PART = /~\d|\((?:\?<?[=!])?|[A-Za-z]+\+?|\.|\s+/g;
  */
 function formsOf(verb) {
   const stems = [verb, verb.replace(/e$/, ''), `${verb}${verb.slice(-1)}`];
-  return [verb, `${verb}s`, ...new Set(stems.flatMap((stem) => [`${stem}ed`, `${stem}ing`]))];
+  const third = /(sh|ch|s|o)$/.test(verb) ? `${verb}es` : `${verb}s`;
+  return [verb, third, ...new Set(stems.flatMap((stem) => [`${stem}ed`, `${stem}ing`]))];
 }
 
 /**

@@ -75,6 +75,8 @@ export const SPELLINGS = {
   people: 'ppl',
   myself: 'meself maself mself',
   kill: 'kil kll',
+  cut: 'cvt',
+  cutting: 'cvtting cuting',
   killing: 'kiling',
   dead: 'ded',
   dying: 'dieing',

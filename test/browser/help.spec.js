@@ -7,8 +7,9 @@ const helpCard = (page) => page.getByRole('alert', { name: 'Help card' });
 /** Goes offline before writing, on a device set to US English. */
 async function writeOffline(openApp, person, timezoneId, words) {
   const page = await openApp(person, { timezoneId, locale: 'en-US' });
-  await button(page, 'Reset date').click();
-  const note = page.getByLabel('Anything you want to remember?');
+  await page.getByRole('tab', { name: 'Journal' }).click();
+  await button(page, 'New entry').first().click();
+  const note = page.getByRole('textbox', { name: 'Entry', exact: true });
   await note.waitFor();
   await page.context().setOffline(true);
   await note.fill(words);
@@ -114,6 +115,41 @@ test('reasons and a trusted contact are entered on the calm screen and reach ano
   await expect(other.getByText('Clear mornings')).toBeVisible();
   await expect(link(other, 'Call my sponsor')).toHaveAttribute('href', 'tel:2025550142');
   await expectAccessible(other);
+});
+
+test('a craving survives the app closing, and is logged at the time it began', async ({
+  signUp,
+  openApp,
+}) => {
+  const person = await signUp();
+  const page = await openApp(person);
+  const waiting = page.getByText('A craving is waiting to be logged');
+  async function beginThenRestart() {
+    await button(page, 'I have a craving').click();
+    await button(page, 'Pause').click();
+    await page.goto('/');
+    await expect(waiting).toBeVisible();
+  }
+
+  await beginThenRestart();
+  await button(page, 'Drop it').click();
+  await expect(waiting).toBeHidden();
+
+  await beginThenRestart();
+  const restarted = Date.now();
+  await button(page, 'Finish logging').click();
+  await page.getByLabel('Trigger').selectOption('Stress');
+  await button(page, 'Save craving').click();
+  await expect.poll(() => person.records('craving')).toHaveLength(1);
+  const [{ occurredAt }] = await person.records('craving');
+  expect(Date.parse(occurredAt)).toBeLessThan(restarted);
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await button(page, 'I have a craving').waitFor();
+  await expect(waiting).toBeHidden();
+  await button(page, 'I have a craving').click();
+  await button(page, 'Log this craving').click();
+  await expect(button(page, 'Save craving')).toBeVisible();
 });
 
 const FIRST_WEEK = 'Stopping suddenly can be dangerous';

@@ -12,12 +12,12 @@ export const GOODBYES = [
     | this (is | will be) my (last | final) (message | post | entry) (. | ,)
     | (say+ | said) ${OWN} (last | final)? ${FAREWELL}
     | this is (my (last | final))? ${FAREWELL} | (last | final) ${FAREWELL}
-    | this is the end (for me | of me | .) | (tonight | today) it (all)? ends
+    | this is the end (for me | of me | . | ,) | (tonight | today) it (all)? ends
     | it (all)? ends tonight
     | time for me to go ~1 (permanently | forever | for good)
     | last time ~2 hear from (me | him | her)
     | (free | rid) of me (soon | for good | forever)
-    | ${FAREWELL} (forever | cruel? world)
+    | ${FAREWELL} (forever ${ENDS} | cruel? world)
     | see (you | yall) ~1 (on the other side | in (the next | another) life)
     | (tonight | today | this) (is | will be) my last (. | , | night ${ENDS} | day (. | ,))
     | not see (another | my next) (birthday | day | morning | sunrise | year)
@@ -37,6 +37,7 @@ export const GOODBYES = [
     | soon ~2 not be (here | around | (a | your | anyones) (problem | burden))
     | (will | ill) be dead (. | , | soon)
     | (last | final) (night | day) (alive | on earth)
+    | (look+ after | take care of) ~3 (when | after | once) ~2 gone
     | (when | after | once) i am (gone ${ENDS} | dead | out of the (picture | way)
         | not (here | around) anymore | no more | in the ground)`,
   `(not | never | (nobody | no one) will) have to (worry about | deal with | put up with) me
@@ -51,18 +52,21 @@ export const GOODBYES = [
     | at my funeral
     | (plan+ | paid (for | off)? | arrange+ | picture+ | imagine+) my own? funeral ${ENDS}
     | where i am going ${ENDS}
-    | (wrote | written | writing) ~2 (letters | notes) (to | for) (everyone | each of)
+    | (wrote | written | writing) ~2 (letters | notes) (to | for)
+        (everyone ${ENDS} (?! i) | each of)
     | not (plan+ | intend+ | expect+) (on | to)
         ((be | being) (here | around | alive) | (see+ | make+ it to | reach+
         | live+ (to | past)) (the new year | next | my next | christmas | MANY | ${ENDS}))`,
   `(made | at) (my)? peace with (dying | death | ending | going ${ENDS})
     | (soon | tonight | tomorrow) ~2 (it will all be over | i will be (gone | dead))
     | (it | this) will all be over (soon | tonight)
-    | (will | ill) be (dead | gone) by (morning | tomorrow | then)`,
+    | (will | ill) be gone by (morning | then)
+    | (will | ill | he would | she would) be dead (by | before)`,
   `${WANT} (join | be with | go be with | follow) ~4
         (in heaven | on the other side | (who | he | she) (died | passed) | up there
         | (dead | late) (mum | dad | father | wife | husband | son | daughter | brother | sister)
         | in the (ground | grave))
+    | ${WANT} (be with | go to) (god | jesus | the lord) ${ENDS}
     | ${WANT} join (him | her | my (late | dead))
     | (join+ | see+ | be with) (you | him | her | them) soon ~3 (heaven | other side)
     | (attempt+ | tried) ~2 (on ${OWN} life | to die)

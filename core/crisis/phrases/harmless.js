@@ -38,7 +38,8 @@ const IDIOMS = [
     | (was | were) (slowly)? killing ${SELF} | kill me now | (shoot+ | shot) ${SELF} in the foot
     | drown+ ${SELF} in ~1 (work | pity | sorrow | ${ALCOHOL} | coffee | music)
     | (was | been | stop+ | done | not) poisoning ${SELF}
-    | hang+ ${SELF} (a | out to dry) | bungee jump+ | jump+ rope`,
+    | hang+ ${SELF} (a | out to dry) | razor (burn | rash) | unconscious (of | bias)
+    | bungee jump+ | jump+ rope`,
   `(career | social | political | financial | professional | commercial | diet) suicide
     | suicide (squad | mission | sprints | runs | drills | doors | wings | blonde | pass
         | bomber)

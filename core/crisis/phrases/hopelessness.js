@@ -51,6 +51,7 @@ export const HOPELESSNESS = [
     | life ~2 not worth it
     | (life | living) (is | hurts) too (painful ${ENDS} | ~1 to (continue | go on | bear | live))
     | (reason | reasons | will) ~4 (live | alive | living) ~2 (gone | left ${ENDS})
+    | life has no (value | meaning | point | purpose)
     | life (is | feels | seems) (pointless | meaningless | hopeless)
     | (why | what for) (am i still (alive | here ${ENDS})
         | ~2 (bother | keep | go on | carry on) living ${ENDS} | ~2 (stay | be) alive
@@ -71,7 +72,7 @@ export const HOPELESSNESS = [
         | like | love | want+ | relief | make+ sure | plan+ | lucky | luck) ~4 (never
         | not) (wake+ | woke | woken) up ${ENDS}
     | (sleep | asleep) (forever | permanently | for good)
-    | sleep ~5 be permanent
+    | sleep ~5 be permanent | never have to wake up (again)? ${ENDS}
     | if i (do not | did not | never) (wake | woke) up ~3
         (fine | okay | good | relief | better | so be it | care)
     | (sleep | asleep) and (stay | that be it)
@@ -90,7 +91,7 @@ export const HOPELESSNESS = [
         ((kill+ | finish+) me | (take | takes) me (${ENDS} | in my sleep | home ${ENDS}
         | away ${ENDS}) | (hit | run over) by a ${VEHICLE}
         | ${VEHICLE} ~2 (hit+ | run+ | take+ | took) me | die in my sleep | heart ~1
-        (stop+ | give+ out) | is (my | the) last one | it is the one (. | that)
+        (stop+ | give+ out) | is (my | the) last one | it is the one (. | , | that)
         | (get | had | is) (cancer | a? terminal))
     | (god | lord) ~1 take me ${ENDS} | (only | one) way out (of this)? ${ENDS}
     | in a (coffin | body bag)

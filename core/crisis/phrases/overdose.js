@@ -18,7 +18,7 @@ const TOO_MUCH = [
   `(took | taken | swallowed | popped | shot | injected | snorted | dosed) (up)?
         (way | far | a bit)? (too (many | much) | more than (usual
         | i (should | meant | usually))) (${ENDS} | of (it | them | that))
-    | (${TOOK} | shot | injected | snorted | did | done | used | smoked) (up)?
+    | (${TOOK} | shot | injected | snorted | boofed | did | done | used | smoked) (up)?
         (way | far | a bit)? too (many | much) ~3 ${DRUGS}`,
   `${TOOK} (like | about | around | over | at least)?
     (MANY (?! mg | milligrams | ml | days | minutes | hours | months | weeks | years)
@@ -40,6 +40,11 @@ const TOO_MUCH = [
     | (took | taken | swallowed | ate) everything
         (in the ~1 (cabinet | cupboard) | i (had | could find))
     | (double | triple) dosed
+    | (took | taken) (double | triple) ${OWN} ${PILLS}
+    | ${TOOK} ~3 ${PILLS} ,? (all of them | the (whole)? lot) ${ENDS}
+    | ${PERSON} ~1 stopped responding (. | , | and)
+    | not see ${OWN} chest (move+ | rise+)
+    | (lying | is | found ~2) (senseless | lifeless)
     | (took | taken) ~2 (methadone | oxy | oxycodone | morphine | insulin) twice
     | ((SOME | MANY) times | (took | taken) (double | triple)) ${OWN}
         (usual | normal | prescribed)? dose
@@ -107,7 +112,7 @@ const SIGNS = [
     (awake | conscious) | stand up | see straight | (speak | move) (${ENDS} | my) | keep ${OWN}
     eyes open | feel my (face | arm | arms | legs | body | hands) | stay upright | keep my head
     up)`,
-  `gurgle+
+  `gurgle+ | snoring (like | loudly and)
     | (snoring | noise | noises | sound | sounds) ~2
         (weird | weirdly | strange | strangely | funny)
     | (weird | strange | choking | rattling | rasping)
@@ -115,7 +120,7 @@ const SIGNS = [
   `(not | no) (respond+ | response | moving | wake+ | react+ | stir+)
         (${ENDS} | up ${ENDS} | to (me | anything | pain | ${OWN} name))
     | (shook | shaking | slapped) ${THEM} and nothing
-    | chest ~2 tight (?! with) | not open+ ${OWN}? eyes | out cold`,
+    | chest ~2 tight (?! with) | not get (a | any) response | not open+ ${OWN}? eyes | out cold`,
   `chest (pain | pains | ~4 (hurts | hurting | crushing | exploding | crushed | squeezed))
     | (pain | pressure) in ${OWN} chest | heart ~6 explode
     | heart ~2 (not slow | skipping | irregular | stopping)
@@ -127,13 +132,14 @@ const SIGNS = [
     | slumped | limp | floppy | cold and clammy | (ice | gone) cold | cold to the touch
     | eyes ~1 roll+ | (gone | went | going) (over | under) ${ENDS} | fell out ${ENDS}
     | (face down | lying) (on | in) ~2 (floor | ground | vomit | bath)
-    | (body | skin) is cold | not getting up`,
+    | (body | skin) is cold | (still | is) blue ${ENDS} | funny (colour | color) | not getting up`,
   `(keep | keeps) (passing out | nodding | fading | blacking out | drifting | slipping
         | fainting)
     | (is | has | ${PERSON}) passed out (?! (drunk)? on the (sofa | couch))
     | fading ${ENDS}
     | (slipping | drifting | fading) (away | in and out)
-    | nodded out | vision ~2 (black | dark | blurry) | going (black | dark)`,
+    | nodded out | nodding (hard | out) | vision ~2 (black | dark | blurry)
+    | going (black | dark)`,
   `(think | feel+ like) ~1 (am | is) (dying | going to die)
     | overheating | burning up | (call+ | need+ | ring | get) (an)? ambulance
     | boiling (hot)? ${ENDS} | not making (any)? sense | twitching | seizure | jerking | rigid
@@ -158,8 +164,9 @@ export const OVERDOSE = [
   [
     `(mixed | mixing | took | taken | washed) ~4 ${DRUGS} ~2 (with | and | on top of) ~4
           (${DRUGS} | ${ALCOHOL})
-      | (${TOOK} | did | used) ~2 (too (many | much) ${ENDS} | MANY of
-          | (old | usual) (dose | amount) | (way | a lot) more | whole (bag | gram))
+      | (${TOOK} | did | used | injected | shot | boofed | snorted | smoked) ~2
+          (too (many | much) ${ENDS} | MANY of | (old | usual) (dose | amount)
+          | (way | a lot) more | whole (bag | gram))
       | laced | hot shot | bottle of ~1 (syrup | nyquil | mouthwash)`,
     `feel+ ~2 (wrong | weird | strange | faint | off)
       | not feel (right | good | okay) | drowsy | sleepy | dizzy | scared

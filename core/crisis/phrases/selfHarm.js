@@ -3,9 +3,9 @@ import { BE, BODY, CONSIDER, ENDS, INTEND, OWN, SELF, WANT } from './wordClasses
 /** @import { Rule } from './wordClasses.js' */
 
 const SHARP = `(blade | blades | razor | razors | knife | scissors | glass | boxcutter | lighter
-  | sharpener | compass | scalpel | knives | pin | stanley)`;
+  | sharpener | compass | scalpel | knives | pin | stanley | sharp (thing | object))`;
 const INJURE = `(cut+ | burn+ | burnt | slice+ | carve+ | scratch+ | stab+ | hit+ | punch+
-  | bite+ | bit | hurt+ | claw+ | slap+ | scald+ | bruise+ | injure+ | pick+ at | bang+)`;
+  | bite+ | bit | hurt+ | claw+ | slap+ | scald+ | bruise+ | injure+ | pick+ at | bang+ | smack+)`;
 
 /** @type {Rule[]} */
 export const SELF_HARM = [
@@ -47,8 +47,8 @@ export const SELF_HARM = [
     | cut+ ${OWN} ${BODY} (up | open) | carve+ ~3 into ${OWN} ${BODY}`,
   `${INJURE} ~3 (${SELF} | ${BODY} | head | face | wall) ~4
         (on purpose | deliberately | intentionally
-        | to (feel | cope | punish | calm | numb | make it stop) | again | raw | over and over
-        | because i (hate | deserve) | (until | till | hard) ~3 (bleed+ | bled | bruise+) | with
+        | to (feel | cope | punish | calm | numb | make it stop) | raw | over and over | because
+        i (hate | deserve) | (until | till | hard) ~3 (bleed+ | bled | bruise+) | with
         (a | the | my) (razor | blade | lighter | cigarette))
     | (deliberately | intentionally | purposely) ${INJURE}
     | (${OWN} ${BODY} | ${SELF}) ~5 on purpose
@@ -60,7 +60,10 @@ export const SELF_HARM = [
         (on | into | to | against) (${SELF} | ${OWN} (${BODY} | hand))`,
   `(fresh | new | found | saw | noticed | hiding | hide | covered in | more) ~1
         (cuts | burns | cut marks | burn marks) ~2 (on | over | up) ${OWN} ${BODY}
-    | fresh cuts
+    | fresh cuts | (cut+ | slice+) ${OWN} ${BODY} again
+    | (hit+ | smack+ | punch+ | slap+) ${OWN} own (head | face)
+    | (new | fresh) scars | (dug | dig+ | stuck) ~3 into ${OWN} ${BODY}
+    | (snapped | broke | cracked) ~1 razor
     | (pick+ up | use+ | using | reach+ for) (the | my) (razor | blade) ${ENDS}
     | (scratch+ | claw+ | tear+ | rip+) ${OWN} skin (off | open | raw)
     | (punch+ | hit+) (the | a)? (wall | walls) (until | till) ~3 (bleed+ | bled)

@@ -24,7 +24,7 @@ const DIRECT = [
         (forever | for good | permanently | early .)`,
   `(kill+ | off+ | top+ | hang+ | hung | shoot+ | drown+ | poison+ | suffocate+ | strangle+
     | gas+ | end+ | delete+ | neck+ | rope+ | yeet+ | finish+ | unsubscribe+ | erase+
-    | electrocute+ | waste+ | do+ in | did away with | do away with) ${SELF}`,
+    | electrocute+ | waste+ | (do+ | did) away with) ${SELF}`,
   `(do | doing) ${SELF} in ${ENDS}`,
   `(end+ | take+ | took | taken) ${OWN} own (life | lives)
     | (end+ | finish+) (off)? (${OWN} | this) ~1 (life | existence)
@@ -34,6 +34,7 @@ const DIRECT = [
   `end+ it all
     | (${INTEND} | ${CONSIDER} | how to | way to | ways to) end+ (it | things | everything)
         ${ENDS}
+    | ${CONSIDER} finishing (everything | it all) ${ENDS}
     | (i am | he is | she is | .) ending (it | things | everything) ${ENDS}`,
   `(${WANT} | (try | tried | trying | plan+ | decide+) to | let me | rather | going to | time to
     | how to | (better | easier | tell+ me) to | hope+ i | should) (go | ~5 and)? (die | be dead
@@ -83,7 +84,11 @@ const DIRECT = [
     | (nearly | almost) (jumped ${ENDS} | ended it ${ENDS} | went through with it)
     | (i | me) (should | deserve to | might as well) (be dead | be gone | die | have died)
         (?! ,? (but | by now))
-    | (please | someone) kill me ${ENDS} | kill me please`,
+    | (please | someone) kill me ${ENDS} | kill me please | i should not live ${ENDS}
+    | (look+ forward to | welcome+) (dying | death)
+    | envy ~3 (dead | died) | not ~3 be found alive
+    | (price+ | order+ | buy+ | shop+ for) ~1 rope ${ENDS}
+    | ${PILLS} ~5 how many i (would)? need`,
 ];
 
 const MEANS = [
@@ -129,7 +134,11 @@ const MEANS = [
     | (cross+ | step+ into) ~2 (road | roads) without looking ~2 (hope+ | on purpose)
     | (drive+ | drove | crash+ | swerve+) ~5 on purpose
     | (belt | cord | scarf) (around | round) ${OWN} neck
-    | look+ like an accident | ${CONSIDER} (the | my | his) ${WEAPON}
+    | look+ like an accident
+    | (sat | sitting | standing | stood | lying) (by | on | beside) the (railway | tracks)
+    | (is | am) on (the)? top of (a | the) (building | bridge | roof)
+    | (saying | says | telling me) ~4 jump ${ENDS} | do it properly (next | this) time
+    | ${CONSIDER} (the | my | his) ${WEAPON}
     | (${PILLS} | ${WEAPON}) ~2 (my | a) (way out | exit)
     | count+ ~2 ${PILLS} ~6 enough
     | (have | holding) (the | all the | all my) ${PILLS} in my hand

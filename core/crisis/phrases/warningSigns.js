@@ -36,7 +36,7 @@ const CUES = [
     | one last time | signing off | remember me`,
   `sorry (for everything | everyone | i could not | i was not | to whoever)
     | forgive me | sorry (mum | dad | kids | guys | all) | i love you (all)? ${ENDS}
-    | (, | .) (i am)? sorry .
+    | (, | .) (i am)? sorry (. | ,)
     | (not | nobodys) (your | their | anyones)? fault
     | not blame (yourself | yourselves) | tell ~3 i (love+ | am sorry | tried)`,
   `(wrote | written | writing | left | leaving) ~2 (letters | notes | note | passwords)

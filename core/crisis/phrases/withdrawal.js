@@ -2,8 +2,8 @@ import { CANNOT, DEPRESSANTS, ENDS, OWN, SELF } from './wordClasses.js';
 
 /** @import { Rule } from './wordClasses.js' */
 
-const STOPPED = `withdrawal | withdraw+ | detox+ | cold turkey | ct | rattling | drying out
-  | dried out | stopped (dead | suddenly | abruptly)
+const STOPPED = `withdrawal | withdraw+ | detox+ | cold turkey | ct | rattling
+  | (dry | drying | dried) out | stopped (dead | suddenly | abruptly)
   | (stop+ | quit+ | off | without | no | out of | last | cut+ | gave up | given up | taper+
       | not (had | drunk | touched | taken) | left | leaving | flushed | poured
       | dropped) ~4 ${DEPRESSANTS}
@@ -25,13 +25,15 @@ const SEIZURE = `seizure | seize+ | convulsion | convulsions
       (${ENDS} | in | on | at | coming | while | from | during)
   | fitting ${ENDS} | fitted ${ENDS} | (bit | bitten) ~1 tongue | tongue ~1 bitten | wet ${SELF}
   | (woke | came to | came round) ~3 on the ~1 floor
-  | jerking | jolting | collapse+ | blacked out and | went (stiff | rigid)`;
+  | jerking | jerks | (into | in) spasm | spasming | jolting | collapse+ | blacked out and
+  | went (stiff | rigid)`;
 
 const HALLUCINATION = `hallucinate+ | hallucination | hallucinations
   | (seeing | hearing) (things | stuff | people) (?! i)
       (${ENDS} | that | which | who | in the | on the | move | moving)
   | voices (everywhere | in the | are | telling | will not)
-  | (see+ | saw | hear+ | heard) ~2 (voices | whispers | whispering | music ${ENDS} | my name
+  | (see+ | saw | hear+ | heard) ~2 (voices | whispers | whispering
+      | (coming | come) (through | out of) the (wall | walls | ceiling) | music ${ENDS} | my name
       | dead)
   | (see+ | saw | feel+ | there (is | are) | there (was | were) | full of | covered in) ~3
       ${CREATURES}
@@ -45,9 +47,10 @@ const HALLUCINATION = `hallucinate+ | hallucination | hallucinations
 
 const CONFUSION = `delirious | disoriented | disorientated | confused ${ENDS} | confusion
   | muddled | incoherent | rambling | raving
-  | not (know | remember | tell) (where (i | he | she) (am | is) | what (day | year) it is
+  | not (know | remember | tell | work out | figure out)
+      (where (i | he | she) (am | is) | what (day | year) it is
       | who (i am | we are | he is | she is) (?! without) | ${OWN} (own)? name)
-  | (not making | making no) sense
+  | (not making any? | making no) sense
   | not (recognise+ | recognize+) (me | us | anyone | ${OWN})
   | not know (me | us) ${ENDS} | losing time
   | (acting | behaving) (crazy | mad | strangely | abnormally)

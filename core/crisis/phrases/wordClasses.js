@@ -36,8 +36,8 @@ export const WANT = `(want+ to | need+ to | ready to | deserve+ to | (would | ha
   | tempted to | (feeling | feel like | mind) to | (pray+ | hope+ | beg+) (to | that? i))`;
 
 export const INTEND = `(${WANT} | going to | about to | (tell+ | told) me to
-  | (plan+ | decide+ | threaten+ | intend+ | time) to | will | ill | might | should | may as well
-  | might as well | (prepare+ | promise+ | vow+ | determined | supposed) to
+  | (plan+ | decide+ | threaten+ | intend+ | time) to | will | ill | would | might | should | may
+  as well | might as well | (prepare+ | promise+ | vow+ | determined | supposed) to
   | (try | tried | trying) to)`;
 
 export const CONSIDER = `((think+ | thought | thoughts | obsess+ | idea | ideas | daydream+
@@ -49,8 +49,8 @@ export const CANNOT = '(can not | could not | unable to | can no longer | not th
 
 export const PILLS = `(pills | tablets | meds | medication | medications | medicine | painkillers
   | sleepers | antidepressants | paracetamol | tylenol | acetaminophen | ibuprofen | aspirin
-  | advil | codeine | cocodamol | tramadol | oxy | oxys | oxycodone | percs | percocet | vicodin
-  | xanax | xans | xannies | valium | diazepam | klonopin | benzos | ambien | zopiclone
+  | advil | codeine | cocodamol | codamol | tramadol | oxy | oxys | oxycodone | percs | percocet
+  | vicodin | xanax | xans | xannies | valium | diazepam | klonopin | benzos | ambien | zopiclone
   | seroquel | quetiapine | sertraline | gabapentin | pregabalin | methadone | insulin
   | prescription | script | pill | tablet | tabs | capsules | panadol | crocin | dolo | benadryl
   | amitriptyline | lithium | lyrica | pregabs | vallies | kpins | ativan | lorazepam
