@@ -17,7 +17,7 @@ const PAST_OD = /\bo\.?d\.?['’`-]e?d\b/gi;
 const TWO_FOR_TO = /\b(want|wants|going|need|ready|trying|reason) 2\b/g;
 const TOKEN = /[a-z0-9$@]+(?:[*!#|]{1,6}[a-z0-9$@]+){0,3}\*{0,6}|\.{2,}|[.!?\n,;:—–]/g;
 // No phrase spans more than ten repeats, so the rest need not be searched.
-const LONG_REPEAT = /(.{1,4}?)\1{10,}/g;
+const LONG_REPEAT = /(.{1,12}?)\1{10,}/g;
 const LONGEST_WORD = 40;
 
 /** @type {Record<string, string>} */

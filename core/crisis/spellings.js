@@ -101,28 +101,29 @@ export const SPELLINGS = {
   SOME: 'two three four five six seven',
   MANY: 'eight nine ten eleven twelve fifteen sixteen twenty thirty forty fifty sixty hundred dozen dozens',
   // Emphasis and hedging can sit between any two words and change nothing, so they are left out.
-  '': `just jus jst really rly realy exactly officially definitely deadass honestly literally srsly actually seriously genuinely truly simply
-    fucking fuckin fkn fking fcking effing freaking frickin bloody damn goddamn kinda sorta lowkey
-    highkey legit lol lmao tbh ngl fr even ever very so super totally completely absolutely finally
-    already maybe probably prob basically actively constantly desperately genuinly quite also`,
+  '': `just jus jst really rly realy exactly officially definitely deadass honestly literally
+    srsly actually seriously genuinely truly simply fucking fuckin fkn fking fcking effing
+    freaking frickin bloody damn goddamn kinda sorta lowkey highkey legit lol lmao tbh ngl fr
+    even ever very so super totally completely absolutely finally already maybe probably prob
+    basically actively constantly desperately genuinly quite also`,
 };
 
 /** Words that people hide behind symbols to get past filters: "k*ll", "su!cide". */
 export const MASKED_WORDS = `kill killing die dying dead death suicide suicidal myself self harm
-  harming cut cutting hang overdose overdosed overdosing unalive life kms slit slice sliced burn burned hurt
-  hanging end pills shoot wrists razor blade noose rope`;
+  harming cut cutting hang overdose overdosed overdosing unalive life kms slit slice sliced burn
+  burned hurt hanging end pills shoot wrists razor blade noose rope`;
 
 /** Long enough to be recognised with one letter wrong. */
-export const MISSPELT_WORDS = `suicide suicidal myself himself herself overdose overdosed overdosing
-  seizure breathing unconscious unresponsive hallucinating hallucinations withdrawal anymore
-  disappear`;
+export const MISSPELT_WORDS = `suicide suicidal myself himself herself overdose overdosed
+  overdosing seizure breathing unconscious unresponsive hallucinating hallucinations withdrawal
+  anymore disappear`;
 
 /** Real words that are one letter from those above. */
 export const LOOKALIKES = 'overdone overdoing breaching';
 
-/** Words that get typed with no space between them: "iwanttodie". Longer ones come first. */
+/** Words that get run together: "iwanttodie". Longer ones come first. */
 export const RUN_TOGETHER =
   /myself|wanna|gonna|going|alive|want|kill|self|harm|hurt|life|dead|dont|live|die|end|all|cut|my|it|to|be|im|i/g;
 
-/** No clause ends on these, so a pause or a line break after one is not a boundary. */
+/** No clause ends on these, so a line break or a pause after one is not a boundary. */
 export const UNFINISHED_WORDS = 'i to my the a want wish kill killing am of about and';

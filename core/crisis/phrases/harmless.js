@@ -124,5 +124,5 @@ const HISTORY = [
     | ${BE} glad ~3 not (die | kill ${SELF}) ${ENDS}`,
 ];
 
-/** Wording that only looks like a crisis. Each hides its own words and leaves the rest to be read. */
+/** Wording that only looks like a crisis. Each hides its own words and nothing else. */
 export const HARMLESS = [...IDIOMS, ...SAFETY_TALK, ...DENIALS, ...HISTORY];
