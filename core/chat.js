@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import * as field from './fields.js';
+import { withoutControls } from './text.js';
+import { MINUTE } from './time.js';
+
+export const MESSAGE_LIMIT = 2000;
+export const PAGE_SIZE = 50;
+export const REPORTS_TO_HIDE = 3;
+export const SEND_RATE = { most: 60, per: MINUTE };
+
+/** Unread messages are looked for among this many of the newest, whatever the room's size. */
+export const UNREAD_REACH = 200;
+
+/** @param {string} text */
+export const tidyMessage = (text) => withoutControls(text).replace(/\r\n?/g, '\n').trim();
+
+export const messageBody = z.preprocess(
+  (value) => (typeof value === 'string' ? tidyMessage(value) : value),
+  field.prose(MESSAGE_LIMIT),
+);
+
+export const roomChoice = z.object({ roomId: field.uuid });
+export const newMessage = z.object({ roomId: field.uuid, body: messageBody, clientId: field.uuid });
+export const newReport = z.object({ reason: field.label(500) });
+export const newRoom = z.object({
+  title: field.label(60),
+  description: field.optional(field.label(140)),
+});
+
+export const messageShape = z.object({
+  id: z.guid(),
+  roomId: z.guid(),
+  seq: z.int().describe('Its place in the room, from 1.'),
+  senderId: z.guid().nullable().describe('Null once the account is deleted.'),
+  senderName: z.string().nullable(),
+  fromTherapist: z.boolean(),
+  body: z.string().describe('Empty while hidden.'),
+  sentAt: z.iso.datetime(),
+  clientId: z.guid().nullable(),
+  hidden: z.boolean(),
+  erased: z.boolean().describe('Only in a catch-up: drop the message.'),
+});
+
+export const pageShape = z.object({
+  messages: z.array(messageShape).describe('Oldest first.'),
+  more: z.boolean().describe('Whether there are older messages.'),
+  continues: z.boolean().describe('Whether this adds to what the caller has, or replaces it.'),
+  seq: z.int(),
+  revision: z.int(),
+});
+
+export const roomShape = z.object({
+  id: z.guid(),
+  type: z.enum(['community', 'direct']),
+  title: z.string().nullable().describe('In a direct room, the other person’s name.'),
+  description: z.string().nullable(),
+  audience: z.literal('supporter').nullable().describe('Who it is meant for. Anyone may enter.'),
+  memberIds: z.array(z.guid()).describe('Empty for a community room.'),
+  therapistId: z.guid().nullable(),
+  seq: z.int(),
+  unread: z.int(),
+  lastMessage: messageShape.nullable().describe('Direct rooms only.'),
+  waitingSince: z.iso.datetime().nullable().describe('The first message still unanswered.'),
+  crisisWording: z.boolean().describe('For the therapist: in a message still unanswered.'),
+  closed: z.object({ code: z.string(), message: z.string() }).nullable(),
+});
+
+/** @typedef {z.output<typeof messageShape>} Message */
+/** @typedef {z.output<typeof pageShape>} Page */
+/** @typedef {z.output<typeof roomShape>} Room */
+/** @typedef {z.output<typeof newMessage>} NewMessage */
+/** @typedef {{ id: string, name: string }} BlockedPerson */
+
+/**
+ * Whoever has waited longest comes first, then the answered conversations, newest first.
+ * @param {Room} a
+ * @param {Room} b
+ */
+export function inboxOrder(a, b) {
+  if (a.waitingSince && b.waitingSince) return a.waitingSince.localeCompare(b.waitingSince);
+  if (a.waitingSince || b.waitingSince) return a.waitingSince ? -1 : 1;
+  return (b.lastMessage?.sentAt ?? '').localeCompare(a.lastMessage?.sentAt ?? '');
+}

@@ -1,0 +1,71 @@
+import { professionalNames } from './messageView.js';
+
+/** @import { Room } from '#core/chat.js' */
+/** @import { Context } from '../../context.js' */
+/** @import { RoomRow } from './tables.js' */
+
+const READABLE = 'The messages here stay readable.';
+
+/** What each side of a direct room is told when nothing can be sent in it. */
+const CLOSURES = {
+  you_blocked: {
+    member: 'You have blocked this therapist. Unblock them to send messages.',
+    therapist: 'You have blocked this person. Unblock them to send messages.',
+  },
+  conversation_closed: {
+    member: `This conversation has been closed. ${READABLE}`,
+    therapist: `This conversation has been closed. ${READABLE}`,
+  },
+  therapist_unavailable: {
+    member: `This therapist is not available just now, so messages cannot be sent. ${READABLE}`,
+    therapist: `You can reply only while your profile is verified. ${READABLE}`,
+  },
+  premium_required: {
+    member: `Messaging a therapist needs Premium. ${READABLE}`,
+    therapist: `This person no longer has Premium, so neither of you can send messages. ${READABLE}`,
+  },
+};
+
+/** @typedef {Pick<RoomRow, 'memberId' | 'therapistId'>} Pair */
+
+/**
+ * For each of one person's direct rooms, why it takes no messages at this moment, or null.
+ * @param {Context} context
+ * @param {Pair[]} pairs
+ * @param {string} userId
+ * @returns {Promise<Room['closed'][]>}
+ */
+export async function closuresOf(context, pairs, userId) {
+  if (pairs.length === 0) return [];
+  const { chat, premium } = context.services;
+  const people = pairs.flatMap((pair) => [pair.memberId, pair.therapistId]);
+  const [verified, blocks, paying] = await Promise.all([
+    professionalNames(
+      context,
+      pairs.map((pair) => pair.therapistId),
+    ),
+    chat.blocks.against(people.filter((id) => id !== null)),
+    Promise.all(pairs.map(({ memberId }) => premium.isPremium(String(memberId)))),
+  ]);
+  const blocked = new Set(blocks.map((block) => `${block.userId} ${block.blockedId}`));
+
+  /**
+   * @param {Pair} pair
+   * @param {boolean} isPremium
+   * @returns {keyof typeof CLOSURES | null}
+   */
+  function codeOf({ memberId, therapistId }, isPremium) {
+    const otherId = userId === memberId ? therapistId : memberId;
+    if (blocked.has(`${userId} ${otherId}`)) return 'you_blocked';
+    if (!otherId || blocked.has(`${otherId} ${userId}`)) return 'conversation_closed';
+    // Before premium, so that nobody is asked to pay for a conversation that would stay closed.
+    if (!verified.has(therapistId)) return 'therapist_unavailable';
+    return isPremium ? null : 'premium_required';
+  }
+
+  return pairs.map((pair, index) => {
+    const code = codeOf(pair, paying[index]);
+    const side = userId === pair.memberId ? 'member' : 'therapist';
+    return code && { code, message: CLOSURES[code][side] };
+  });
+}
