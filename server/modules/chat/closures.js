@@ -38,33 +38,32 @@ const CLOSURES = {
 export async function closuresOf(context, pairs, userId) {
   if (pairs.length === 0) return [];
   const { chat, premium } = context.services;
-  const people = pairs.flatMap((pair) => [pair.memberId, pair.therapistId]);
+  const people = pairs.flatMap((pair) => [pair.memberId, pair.therapistId]).filter((id) => id !== null);
   const [verified, blocks, paying] = await Promise.all([
     professionalNames(
       context,
       pairs.map((pair) => pair.therapistId),
     ),
-    chat.blocks.against(people.filter((id) => id !== null)),
-    Promise.all(pairs.map(({ memberId }) => premium.isPremium(String(memberId)))),
+    chat.blocks.against(people),
+    premium.premiumAmong(people),
   ]);
   const blocked = new Set(blocks.map((block) => `${block.userId} ${block.blockedId}`));
 
   /**
    * @param {Pair} pair
-   * @param {boolean} isPremium
    * @returns {keyof typeof CLOSURES | null}
    */
-  function codeOf({ memberId, therapistId }, isPremium) {
+  function codeOf({ memberId, therapistId }) {
     const otherId = userId === memberId ? therapistId : memberId;
     if (blocked.has(`${userId} ${otherId}`)) return 'you_blocked';
     if (!otherId || blocked.has(`${otherId} ${userId}`)) return 'conversation_closed';
     // Before premium, so that nobody is asked to pay for a conversation that would stay closed.
     if (!verified.has(therapistId)) return 'therapist_unavailable';
-    return isPremium ? null : 'premium_required';
+    return memberId && paying.has(memberId) ? null : 'premium_required';
   }
 
-  return pairs.map((pair, index) => {
-    const code = codeOf(pair, paying[index]);
+  return pairs.map((pair) => {
+    const code = codeOf(pair);
     const side = userId === pair.memberId ? 'member' : 'therapist';
     return code && { code, message: CLOSURES[code][side] };
   });

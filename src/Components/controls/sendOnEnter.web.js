@@ -1,0 +1,14 @@
+/**
+ * Shift and Enter starts a new line, and the Enter that confirms an input method's word is left to it.
+ * @type {typeof import('./sendOnEnter.js').sendOnEnter}
+ */
+export const sendOnEnter = (send) => ({
+  onKeyPress(event) {
+    const { key, shiftKey, isComposing } = /** @type {KeyboardEvent} */ (
+      /** @type {unknown} */ (event.nativeEvent)
+    );
+    if (key !== 'Enter' || shiftKey || isComposing) return;
+    event.preventDefault();
+    send();
+  },
+});

@@ -1,0 +1,52 @@
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { observer } from 'mobx-react';
+import { useEffect } from 'react';
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+import { EmptyState } from '../../Components/EmptyState.js';
+import { ErrorState } from '../../Components/ErrorState.js';
+import { ListRow } from '../../Components/ListRow.js';
+import { Loading } from '../../Components/Loading.js';
+import { Screen } from '../../Components/Screen.js';
+import { useForm } from '../../Components/useForm.js';
+import { useStores } from '../../Stores/context.js';
+import { chat } from '../../Strings/chat.js';
+
+const text = chat.blocked;
+
+/** @param {{ person: import('#core/chat.js').BlockedPerson }} props */
+function BlockedRow({ person: { id, name } }) {
+  const stores = useStores();
+  const { submit, error } = useForm({}, () => stores.chat.setBlocked(id, false));
+  const unblock = (
+    <Button
+      small
+      kind="secondary"
+      title={text.unblock}
+      accessibilityLabel={text.unblockPerson(name)}
+      onPress={submit}
+    />
+  );
+  return (
+    <>
+      <ListRow title={name} right={unblock} />
+      <Banner tone="danger" message={error} />
+    </>
+  );
+}
+
+export const BlockedPeopleScreen = observer(function BlockedPeopleScreen() {
+  const { data, error, load } = useStores().chat.blocked;
+  useEffect(() => void load(), [load]);
+  return (
+    <Screen>
+      {!data && (error ? <ErrorState message={error.message} onRetry={load} /> : <Loading />)}
+      {data?.people.length === 0 && (
+        <EmptyState icon={UserCheck} title={text.emptyTitle} message={text.emptyMessage} />
+      )}
+      {data?.people.map((person) => (
+        <BlockedRow key={person.id} person={person} />
+      ))}
+    </Screen>
+  );
+});

@@ -1,0 +1,99 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { observer } from 'mobx-react';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { DAY, toIso } from '#core/time.js';
+import { Button } from '../../Components/Button.js';
+import { EmptyState } from '../../Components/EmptyState.js';
+import { ErrorState } from '../../Components/ErrorState.js';
+import { Loading } from '../../Components/Loading.js';
+import { useStores } from '../../Stores/context.js';
+import { chat } from '../../Strings/chat.js';
+import { space } from '../../Theme/index.js';
+import { CrisisNotice } from '../Help/CrisisNotice.js';
+import { MessageRow } from './MessageRow.js';
+import { crisisIn, timeline } from './timeline.js';
+
+/** @import { Message } from '#core/chat.js' */
+/** @import { RoomStore } from '../../Stores/RoomStore.js' */
+
+const text = chat.room;
+
+/** Follows new messages from the bottom, and keeps the place of someone reading further up. */
+const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+
+const NoMessages = observer(
+  /** @param {{ room: RoomStore }} props */
+  function NoMessages({ room: { cursor, error, summary, catchUp } }) {
+    if (!cursor) return error ? <ErrorState message={error.message} onRetry={catchUp} /> : <Loading />;
+    const words = summary?.type === 'direct' ? text.emptyDirect : text.empty;
+    return <EmptyState icon={MessageCircle} {...words} />;
+  },
+);
+
+/** Apart from the list, so that a keystroke draws no message again. */
+const DraftHelp = observer(
+  /** @param {{ roomId: string }} props */
+  function DraftHelp({ roomId }) {
+    return <CrisisNotice text={useStores().chat.outbox.drafts.get(roomId)} />;
+  },
+);
+
+export const MessageList = observer(
+  /**
+   * @param {{
+   *   room: RoomStore,
+   *   onChoose: (message: Message) => void,
+   *   listRef: import('react').Ref<FlatList>,
+   * }} props
+   */
+  function MessageList({ room, onChoose, listRef }) {
+    const { clock, userId } = useStores();
+    const entries = timeline([...room.messages, ...room.unsent], userId, clock.timezone);
+    if (entries.length === 0) {
+      return (
+        <ScrollView tabIndex={0} contentContainerStyle={[styles.content, styles.empty]}>
+          <NoMessages room={room} />
+          <DraftHelp roomId={room.id} />
+        </ScrollView>
+      );
+    }
+
+    const dayAgo = toIso(clock.now() - DAY);
+    const needsHelp = entries.find(
+      ({ own, message }) => own && message.sentAt > dayAgo && crisisIn(message),
+    );
+    return (
+      <FlatList
+        ref={listRef}
+        inverted
+        role="log"
+        aria-label={text.messages}
+        tabIndex={0}
+        data={entries}
+        renderItem={({ item: { key, ...entry } }) => (
+          <MessageRow {...entry} showsHelp={key === needsHelp?.key} onChoose={onChoose} />
+        )}
+        ListHeaderComponent={<DraftHelp roomId={room.id} />}
+        ListHeaderComponentStyle={styles.newest}
+        ListFooterComponent={
+          room.hasOlder ? (
+            <View>
+              <Button kind="quiet" title={text.older} busy={room.loadingOlder} onPress={room.loadOlder} />
+            </View>
+          ) : null
+        }
+        onEndReached={() => void room.loadOlder()}
+        initialNumToRender={20}
+        maintainVisibleContentPosition={KEEP_PLACE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg },
+  empty: { flexGrow: 1, justifyContent: 'center' },
+  newest: { paddingTop: space.xs },
+});

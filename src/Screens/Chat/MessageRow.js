@@ -1,0 +1,104 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { observer } from 'mobx-react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Dialog } from '../../Components/Dialog.js';
+import { Icon } from '../../Components/Icon.js';
+import { IconButton } from '../../Components/IconButton.js';
+import { Link } from '../../Components/Link.js';
+import { MessageBubble } from '../../Components/MessageBubble.js';
+import { Row } from '../../Components/Row.js';
+import { Text } from '../../Components/Text.js';
+import { useStores } from '../../Stores/context.js';
+import { chat as text } from '../../Strings/chat.js';
+import { formatRelativeDay, formatTime } from '../../Strings/formats.js';
+import { space } from '../../Theme/index.js';
+import { CrisisNotice } from '../Help/CrisisNotice.js';
+import { crisisIn } from './timeline.js';
+import { UnsentMessage } from './UnsentMessage.js';
+
+/** @import { Message } from '#core/chat.js' */
+/** @import { CrisisKind } from '#core/crisis/detectCrisis.js' */
+/** @import { Entry } from './timeline.js' */
+
+/** @param {{ message: Message, own: boolean, time: string }} props */
+function Byline({ message: { senderName, fromTherapist }, own, time }) {
+  const name = own ? text.you : (senderName ?? text.formerMember);
+  return (
+    <Row gap={space.xs} wrap>
+      {fromTherapist && <Icon icon={BadgeCheck} size={14} />}
+      <Text variant="caption" tone={fromTherapist ? 'primary' : 'muted'} bold>
+        {fromTherapist ? text.asTherapist(name) : name}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {time}
+      </Text>
+    </Row>
+  );
+}
+
+/** @param {{ kind: CrisisKind }} props */
+function WorriedLink({ kind }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <Row>
+      <Link small title={text.worried.title} onPress={() => setOpen(true)} />
+      <Dialog visible={open} title={text.worried.title} onClose={() => setOpen(false)}>
+        <Text>{text.worried.message}</Text>
+        <CrisisNotice kind={kind} />
+      </Dialog>
+    </Row>
+  );
+}
+
+export const MessageRow = observer(
+  /** @param {Omit<Entry, 'key'> & { showsHelp: boolean, onChoose: (message: Message) => void }} props */
+  function MessageRow({ message, own, startsDay, startsRun, showsHelp, onChoose }) {
+    const { clock } = useStores();
+    const { timezone, locale } = clock;
+    const kind = crisisIn(message);
+    const time = formatTime(message.sentAt, timezone, locale);
+    return (
+      <View style={startsRun ? styles.apart : styles.close}>
+        {startsDay && (
+          <Text key={clock.today} variant="caption" tone="muted" align="center" style={styles.day}>
+            {formatRelativeDay(message.sentAt, timezone, locale, clock.now())}
+          </Text>
+        )}
+        {'id' in message ? (
+          <MessageBubble
+            own={own}
+            faint={message.hidden}
+            body={message.hidden ? text.room.hidden : message.body}
+            heading={startsRun && <Byline message={message} own={own} time={time} />}
+            beside={
+              !own &&
+              !message.hidden && (
+                <IconButton
+                  icon={Ellipsis}
+                  label={text.actions.open(message.senderName ?? text.formerMember)}
+                  onPress={() => onChoose(message)}
+                />
+              )
+            }
+          />
+        ) : (
+          <UnsentMessage message={message} />
+        )}
+        {kind && !own && <WorriedLink kind={kind} />}
+        {showsHelp && (
+          <View style={styles.apart}>
+            <CrisisNotice kind={kind} />
+          </View>
+        )}
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  apart: { paddingTop: space.md },
+  close: { paddingTop: space.xs },
+  day: { paddingBottom: space.md },
+});

@@ -1,0 +1,32 @@
+import { observer } from 'mobx-react';
+import { Screen } from '../../Components/Screen.js';
+import { Section } from '../../Components/Section.js';
+import { Text } from '../../Components/Text.js';
+import { useStores } from '../../Stores/context.js';
+import { chat as text } from '../../Strings/chat.js';
+import { RoomRow } from './RoomRow.js';
+import { RoomsPending } from './RoomsPending.js';
+
+/** @param {import('#core/chat.js').Room[]} rooms */
+const rowsOf = (rooms) => rooms.map((room) => <RoomRow key={room.id} room={room} />);
+
+export const RoomList = observer(function RoomList() {
+  const { chat, me, therapists } = useStores();
+  const name = (therapists.isVerified && therapists.profile?.name) || me.user.displayName;
+  return (
+    <Screen>
+      {!chat.list.data && <RoomsPending />}
+      {chat.conversations.length > 0 ? (
+        <>
+          <Section title={text.conversations}>{rowsOf(chat.conversations)}</Section>
+          <Section title={text.rooms}>{rowsOf(chat.community)}</Section>
+        </>
+      ) : (
+        rowsOf(chat.community)
+      )}
+      <Text variant="small" tone="muted" align="center">
+        {text.pseudonym(name)}
+      </Text>
+    </Screen>
+  );
+});

@@ -1,0 +1,71 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { observer } from 'mobx-react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Screen } from '../../Components/Screen.js';
+import { Text } from '../../Components/Text.js';
+import { Toast } from '../../Components/Toast.js';
+import { useStores } from '../../Stores/context.js';
+import { chat as text } from '../../Strings/chat.js';
+import { space } from '../../Theme/index.js';
+import { Composer } from './Composer.js';
+import { MessageActions } from './MessageActions.js';
+import { MessageList } from './MessageList.js';
+import { roomTitle } from './roomTitle.js';
+
+/** @import { FlatList } from 'react-native' */
+/** @import { Message } from '#core/chat.js' */
+/** @import { ScreenProps } from '../navigation.js' */
+
+const NOTICE_SHOWN = 5000;
+
+export const RoomScreen = observer(
+  /** @param {ScreenProps<{ roomId: string }>} props */
+  function RoomScreen({ navigation, route }) {
+    const { chat, userId } = useStores();
+    const room = chat.room(route.params.roomId);
+    const { summary } = room;
+    const list = useRef(/** @type {FlatList | null} */ (null));
+    const [chosen, setChosen] = useState(/** @type {Message | null} */ (null));
+    const [notice, setNotice] = useState('');
+
+    const title = summary ? roomTitle(summary) : text.title;
+    useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+    useFocusEffect(room.open);
+    useEffect(() => {
+      const timer = setTimeout(() => setNotice(''), NOTICE_SHOWN);
+      return () => clearTimeout(timer);
+    }, [notice]);
+
+    const showNewest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+    return (
+      <Screen
+        scroll={false}
+        style={styles.page}
+        toast={<Toast message={notice} />}
+        footer={summary && <Composer room={summary} onSend={showNewest} />}
+      >
+        {summary?.type === 'direct' && (
+          <Text variant="caption" tone="muted" align="center" style={styles.caution}>
+            {summary.therapistId === userId ? text.room.clientIsTold : text.room.notForEmergencies}
+          </Text>
+        )}
+        <MessageList listRef={list} room={room} onChoose={setChosen} />
+        {chosen && (
+          <MessageActions
+            message={chosen}
+            onClose={(outcome = '') => {
+              setChosen(null);
+              setNotice(outcome);
+            }}
+          />
+        )}
+      </Screen>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  page: { paddingHorizontal: 0, paddingTop: 0, gap: 0 },
+  caution: { flexShrink: 0, paddingHorizontal: space.lg, paddingVertical: space.xs },
+});

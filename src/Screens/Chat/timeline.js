@@ -1,0 +1,51 @@
+import { detectCrisis } from '#core/crisis/detectCrisis.js';
+import { dayNumber, MINUTE, toMillis } from '#core/time.js';
+
+/** @import { Message } from '#core/chat.js' */
+/** @import { CrisisKind } from '#core/crisis/detectCrisis.js' */
+/** @import { Unsent } from '../../Stores/ChatOutbox.js' */
+
+/**
+ * @typedef {object} Entry
+ * @property {string} key
+ * @property {Message | Unsent} message
+ * @property {boolean} own
+ * @property {boolean} startsDay
+ * @property {boolean} startsRun Whether it needs its sender's name and its time.
+ */
+
+const RUN_PAUSE = 5 * MINUTE;
+
+/** @type {WeakMap<object, CrisisKind | null>} */
+const kinds = new WeakMap();
+
+/** @param {Message | Unsent} message */
+export function crisisIn(message) {
+  if (!kinds.has(message)) kinds.set(message, detectCrisis(message.body)?.kind ?? null);
+  return kinds.get(message) ?? null;
+}
+
+/**
+ * A room's rows, newest first, as an inverted list takes them. A message keeps its key once sent.
+ * @param {(Message | Unsent)[]} messages Oldest first.
+ * @param {string} userId
+ * @param {string} timezone
+ * @returns {Entry[]}
+ */
+export function timeline(messages, userId, timezone) {
+  const facts = messages.map((message) => ({
+    sender: 'id' in message ? message.senderId : userId,
+    day: dayNumber(message.sentAt, timezone),
+    at: toMillis(message.sentAt),
+  }));
+  return messages
+    .map((message, index) => {
+      const { sender, day, at } = facts[index];
+      const before = facts[index - 1];
+      const startsDay = before?.day !== day;
+      const startsRun = startsDay || !sender || before.sender !== sender || at - before.at > RUN_PAUSE;
+      const key = 'id' in message && sender !== userId ? message.id : `own ${message.clientId}`;
+      return { key, message, own: sender === userId, startsDay, startsRun };
+    })
+    .reverse();
+}

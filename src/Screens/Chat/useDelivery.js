@@ -1,0 +1,22 @@
+import { useStores } from '../../Stores/context.js';
+import { useAppNavigation } from '../navigation.js';
+
+/** @import { Unsent } from '../../Stores/ChatOutbox.js' */
+
+/**
+ * Sends a saved message. A client who is refused for premium is shown the Paywall.
+ * @returns {(message: Unsent, options?: { reconnect: boolean }) => Promise<void>}
+ */
+export function useDelivery() {
+  const { chat, premium, userId } = useStores();
+  const navigation = useAppNavigation();
+  return async (message, options) => {
+    const refusal = await chat.outbox.deliver(message, options);
+    if (!refusal?.status) return;
+    void chat.refresh();
+    const isClient = chat.room(message.roomId).summary?.therapistId !== userId;
+    if (refusal.code !== 'premium_required' || !isClient) return;
+    await premium.refresh();
+    if (navigation.isFocused()) navigation.navigate('Paywall');
+  };
+}
