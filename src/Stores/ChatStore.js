@@ -50,7 +50,14 @@ export class ChatStore {
     });
     makeAutoObservable(this, {
       ...{ stores: false, outbox: false, list: false, blocked: false, socket: false },
-      ...{ refresher: false, roomStores: false, joined: false, room: false, unreadIn: false, conversationWith: false },
+      ...{
+        refresher: false,
+        roomStores: false,
+        joined: false,
+        room: false,
+        unreadIn: false,
+        conversationWith: false,
+      },
     });
     stores.onResume(() => Promise.all([this.socket.connect(), this.refresh()]));
     stores.onClose(() => {

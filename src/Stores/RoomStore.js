@@ -111,7 +111,9 @@ export class RoomStore {
   /** @param {Message[]} messages */
   merge(messages) {
     const byId = new Map([...this.messages, ...messages].map((message) => [message.id, message]));
-    this.messages = [...byId.values()].filter(({ erased }) => !erased).sort((a, b) => a.seq - b.seq);
+    this.messages = [...byId.values()]
+      .filter(({ erased }) => !erased)
+      .sort((a, b) => a.seq - b.seq);
     this.markRead();
   }
 

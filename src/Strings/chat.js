@@ -19,7 +19,10 @@ export const chat = {
   room: {
     messages: 'Messages',
     empty: { title: 'No messages yet', message: 'A simple hello is plenty.' },
-    emptyDirect: { title: 'Start wherever you like', message: 'Other members cannot see this conversation.' },
+    emptyDirect: {
+      title: 'Start wherever you like',
+      message: 'Other members cannot see this conversation.',
+    },
     clientIsTold: 'Not for emergencies. Your client is told this too.',
     notForEmergencies: 'Not for emergencies. Replies can take a while; for help now, tap Get help.',
     offline: 'No connection. Messages will load when it returns.',
@@ -75,7 +78,8 @@ export const chat = {
     },
     block: (/** @type {string} */ name) => ({
       title: `Block ${name}`,
-      message: 'You will not see their messages, and neither of you can message the other directly. You can unblock them in Settings.',
+      message:
+        'You will not see their messages, and neither of you can message the other directly. You can unblock them in Settings.',
       confirmTitle: 'Block',
       outcome: `${name} is blocked.`,
     }),

@@ -57,6 +57,10 @@ export class Chat {
       error.code === UNIQUE_VIOLATION ? this.#store(post) : Promise.reject(error),
     );
     if ('refusal' in outcome) throw outcome.refusal;
+    const recipientId = senderId === room.memberId ? room.therapistId : room.memberId;
+    if (recipientId && outcome.isNew) {
+      this.#context.services.notifications.alertMessage({ roomId: room.id, userId: recipientId });
+    }
     return outcome.message;
   }
 

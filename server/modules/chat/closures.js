@@ -38,7 +38,9 @@ const CLOSURES = {
 export async function closuresOf(context, pairs, userId) {
   if (pairs.length === 0) return [];
   const { chat, premium } = context.services;
-  const people = pairs.flatMap((pair) => [pair.memberId, pair.therapistId]).filter((id) => id !== null);
+  const people = pairs
+    .flatMap((pair) => [pair.memberId, pair.therapistId])
+    .filter((id) => id !== null);
   const [verified, blocks, paying] = await Promise.all([
     professionalNames(
       context,

@@ -4,11 +4,10 @@ import { useEffect } from 'react';
 import { Banner } from '../../Components/Banner.js';
 import { Button } from '../../Components/Button.js';
 import { EmptyState } from '../../Components/EmptyState.js';
-import { ErrorState } from '../../Components/ErrorState.js';
 import { ListRow } from '../../Components/ListRow.js';
-import { Loading } from '../../Components/Loading.js';
 import { Screen } from '../../Components/Screen.js';
 import { useForm } from '../../Components/useForm.js';
+import { Unloaded } from '../../Components/Unloaded.js';
 import { useStores } from '../../Stores/context.js';
 import { chat } from '../../Strings/chat.js';
 
@@ -40,7 +39,7 @@ export const BlockedPeopleScreen = observer(function BlockedPeopleScreen() {
   useEffect(() => void load(), [load]);
   return (
     <Screen>
-      {!data && (error ? <ErrorState message={error.message} onRetry={load} /> : <Loading />)}
+      {!data && <Unloaded error={error} onRetry={load} />}
       {data?.people.length === 0 && (
         <EmptyState icon={UserCheck} title={text.emptyTitle} message={text.emptyMessage} />
       )}

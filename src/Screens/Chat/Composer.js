@@ -25,7 +25,10 @@ function ClosedNotice({ room: { closed, therapistId } }) {
   const navigation = useAppNavigation();
   const canPay = closed?.code === 'premium_required' && therapistId !== userId;
   const paywall = { title: text.seePremium, onPress: () => navigation.navigate('Paywall') };
-  const unblock = { title: strings.blocked.title, onPress: () => navigation.navigate('BlockedPeople') };
+  const unblock = {
+    title: strings.blocked.title,
+    onPress: () => navigation.navigate('BlockedPeople'),
+  };
   const action = closed?.code === 'you_blocked' ? unblock : canPay ? paywall : null;
   return <Banner tone="care" message={closed?.message} action={action} />;
 }

@@ -3,11 +3,10 @@ import { computed } from 'mobx';
 import { observer } from 'mobx-react';
 import { toMillis } from '#core/time.js';
 import { EmptyState } from '../../Components/EmptyState.js';
-import { Screen } from '../../Components/Screen.js';
+import { Unloaded } from '../../Components/Unloaded.js';
 import { useStores } from '../../Stores/context.js';
 import { chat } from '../../Strings/chat.js';
 import { RoomRow } from './RoomRow.js';
-import { RoomsPending } from './RoomsPending.js';
 
 const text = chat.inbox;
 
@@ -18,26 +17,18 @@ const InboxRow = observer(
     const { waitingSince, crisisWording, closed } = room;
     const wait = computed(() => waitingSince && text.waiting(clock.tick - toMillis(waitingSince)));
     const status = [crisisWording && text.crisisWording, wait.get(), closed && text.closed];
-    return <RoomRow room={room} urgent={crisisWording} status={status.filter(Boolean).join(' · ')} />;
+    return (
+      <RoomRow room={room} urgent={crisisWording} status={status.filter(Boolean).join(' · ')} />
+    );
   },
 );
 
 /** A therapist's conversations, the longest waiting first. */
-export const Inbox = observer(
-  /** @param {{ header?: import('react').ReactNode }} props */
-  function Inbox({ header }) {
-    const { list, inbox } = useStores().chat;
-    return (
-      <Screen>
-        {header}
-        {!list.data && <RoomsPending />}
-        {list.data && inbox.length === 0 && (
-          <EmptyState icon={InboxIcon} title={text.emptyTitle} message={text.emptyMessage} />
-        )}
-        {inbox.map((room) => (
-          <InboxRow key={room.id} room={room} />
-        ))}
-      </Screen>
-    );
-  },
-);
+export const Inbox = observer(function Inbox() {
+  const { list, inbox } = useStores().chat;
+  if (!list.data) return <Unloaded error={list.error} onRetry={list.load} />;
+  if (inbox.length === 0) {
+    return <EmptyState icon={InboxIcon} title={text.emptyTitle} message={text.emptyMessage} />;
+  }
+  return inbox.map((room) => <InboxRow key={room.id} room={room} />);
+});

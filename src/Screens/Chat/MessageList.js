@@ -4,8 +4,7 @@ import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { DAY, toIso } from '#core/time.js';
 import { Button } from '../../Components/Button.js';
 import { EmptyState } from '../../Components/EmptyState.js';
-import { ErrorState } from '../../Components/ErrorState.js';
-import { Loading } from '../../Components/Loading.js';
+import { Unloaded } from '../../Components/Unloaded.js';
 import { useStores } from '../../Stores/context.js';
 import { chat } from '../../Strings/chat.js';
 import { space } from '../../Theme/index.js';
@@ -24,7 +23,7 @@ const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
 const NoMessages = observer(
   /** @param {{ room: RoomStore }} props */
   function NoMessages({ room: { cursor, error, summary, catchUp } }) {
-    if (!cursor) return error ? <ErrorState message={error.message} onRetry={catchUp} /> : <Loading />;
+    if (!cursor) return <Unloaded error={error} onRetry={catchUp} />;
     const words = summary?.type === 'direct' ? text.emptyDirect : text.empty;
     return <EmptyState icon={MessageCircle} {...words} />;
   },
@@ -78,7 +77,12 @@ export const MessageList = observer(
         ListFooterComponent={
           room.hasOlder ? (
             <View>
-              <Button kind="quiet" title={text.older} busy={room.loadingOlder} onPress={room.loadOlder} />
+              <Button
+                kind="quiet"
+                title={text.older}
+                busy={room.loadingOlder}
+                onPress={room.loadOlder}
+              />
             </View>
           ) : null
         }

@@ -2,10 +2,10 @@ import { observer } from 'mobx-react';
 import { Screen } from '../../Components/Screen.js';
 import { Section } from '../../Components/Section.js';
 import { Text } from '../../Components/Text.js';
+import { Unloaded } from '../../Components/Unloaded.js';
 import { useStores } from '../../Stores/context.js';
 import { chat as text } from '../../Strings/chat.js';
 import { RoomRow } from './RoomRow.js';
-import { RoomsPending } from './RoomsPending.js';
 
 /** @param {import('#core/chat.js').Room[]} rooms */
 const rowsOf = (rooms) => rooms.map((room) => <RoomRow key={room.id} room={room} />);
@@ -15,7 +15,7 @@ export const RoomList = observer(function RoomList() {
   const name = (therapists.isVerified && therapists.profile?.name) || me.user.displayName;
   return (
     <Screen>
-      {!chat.list.data && <RoomsPending />}
+      {!chat.list.data && <Unloaded error={chat.list.error} onRetry={chat.list.load} />}
       {chat.conversations.length > 0 ? (
         <>
           <Section title={text.conversations}>{rowsOf(chat.conversations)}</Section>

@@ -33,7 +33,9 @@ export const UnsentMessage = observer(
           body={body}
           note={text.notSent}
           onPress={() => deliver(message, { reconnect: true })}
-          beside={<IconButton icon={Trash} label={text.discard} onPress={() => setDiscarding(true)} />}
+          beside={
+            <IconButton icon={Trash} label={text.discard} onPress={() => setDiscarding(true)} />
+          }
         />
         {refusal && (
           <Text variant="small" tone="muted" align="right">

@@ -43,7 +43,8 @@ export function timeline(messages, userId, timezone) {
       const { sender, day, at } = facts[index];
       const before = facts[index - 1];
       const startsDay = before?.day !== day;
-      const startsRun = startsDay || !sender || before.sender !== sender || at - before.at > RUN_PAUSE;
+      const startsRun =
+        startsDay || !sender || before.sender !== sender || at - before.at > RUN_PAUSE;
       const key = 'id' in message && sender !== userId ? message.id : `own ${message.clientId}`;
       return { key, message, own: sender === userId, startsDay, startsRun };
     })
