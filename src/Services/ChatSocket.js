@@ -67,17 +67,24 @@ export class ChatSocket {
         forceNew: true,
       }),
     ));
-    clearTimeout(this.timer);
     socket.disconnect().connect();
     await new Promise((resolve) => {
-      const timer = setTimeout(settle, PATIENCE);
-      function settle() {
-        clearTimeout(timer);
+      const settle = () => {
         socket.off('connect', settle).off('connect_error', settle);
         resolve(undefined);
-      }
+      };
       socket.on('connect', settle).on('connect_error', settle);
+      this.later(PATIENCE, settle);
     });
+  }
+
+  /**
+   * @param {number} pause
+   * @param {() => void} step Takes the place of any that was waiting.
+   */
+  later(pause, step) {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(step, pause);
   }
 
   /** @param {Socket} socket */
@@ -89,7 +96,7 @@ export class ChatSocket {
       if (socket.active || reason === 'io client disconnect') return;
       // Socket.IO gives up after a dismissal, which may only mean that the database is away.
       onDismissed();
-      this.timer = setTimeout(() => void this.connect(), PAUSE_AFTER_DISMISSAL);
+      this.later(PAUSE_AFTER_DISMISSAL, () => void this.connect());
     };
     return socket
       .on('connect', () => onStatus(true))

@@ -91,7 +91,7 @@ export class ChatOutbox {
       if (reconnect) await chat.socket.connect();
       /** @type {{ message: Message }} */
       const { message } = await chat.socket.ask('message', { roomId, body, clientId });
-      chat.room(message.roomId).take([message]);
+      chat.room(message.roomId).take(message);
       return null;
     } catch (thrown) {
       const error = /** @type {ApiError} */ (thrown);

@@ -1,5 +1,6 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { PAGE_SIZE, UNREAD_REACH } from '#core/chat.js';
+import { ApiError } from '../Services/Api.js';
 
 /** @import { Message, Page } from '#core/chat.js' */
 /** @import { AccountStores } from './AccountStores.js' */
@@ -66,6 +67,11 @@ export class RoomStore {
     return this.stores.chat.outbox.messages.filter(({ roomId }) => roomId === this.id);
   }
 
+  /** A message older than this would appear above a gap, so it waits for its own page. */
+  get floor() {
+    return this.hasOlder ? (this.messages[0]?.seq ?? 0) : 0;
+  }
+
   /** The server's count, and whatever has come since it counted. */
   get unread() {
     const { seq = 0, unread = 0 } = this.summary ?? {};
@@ -93,19 +99,19 @@ export class RoomStore {
     if (message.senderId !== this.stores.userId) {
       this.arrivals = [...this.arrivals.slice(-UNREAD_REACH), message.seq];
     }
-    this.stores.chat.outbox.settle([message]);
-    if (!this.isOpen) return;
+    if (!this.isOpen) return this.stores.chat.outbox.settle([message]);
     if (this.isLive && this.cursor) this.cursor.seq = Math.max(this.cursor.seq, message.seq);
-    this.take([message]);
+    this.take(message);
   }
 
   /**
-   * Adds messages that the room has not shown yet. A page read meanwhile knows better.
-   * @param {Message[]} messages
+   * Adds a message from the socket, unless a page, which knows of later changes, has brought it.
+   * @param {Message} message
    */
-  take(messages) {
-    this.merge(messages.filter(({ id }) => !this.messages.some((known) => known.id === id)));
-    this.stores.chat.outbox.settle(messages);
+  take(message) {
+    const isNew = !this.messages.some(({ id }) => id === message.id);
+    if (isNew && message.seq >= this.floor) this.merge([message]);
+    this.stores.chat.outbox.settle([message]);
   }
 
   /** @param {Message[]} messages */
@@ -128,8 +134,14 @@ export class RoomStore {
     return this.inTurn(async () => {
       runInAction(() => (this.arrivals = []));
       if (this.isOpen) await this.readNewer(null);
-      else runInAction(() => Object.assign(this, { cursor: null, messages: [] }));
+      else this.forget();
     });
+  }
+
+  forget() {
+    this.cursor = null;
+    this.messages = [];
+    this.hasOlder = false;
   }
 
   catchUp() {
@@ -142,15 +154,14 @@ export class RoomStore {
     const subscription = chat.joined.get(this.id);
     const page = await this.read(cursor ? `after=${cursor.seq}&revision=${cursor.revision}` : '');
     runInAction(() => {
-      // A change to a message older than those shown would otherwise appear above a gap.
-      const oldest = page.continues && this.hasOlder ? (this.messages[0]?.seq ?? 0) : 0;
+      const floor = page.continues ? this.floor : 0;
       if (!page.continues) {
         this.messages = this.messages.filter(({ seq }) => seq > page.seq);
         this.hasOlder = page.more;
       }
       this.cursor = { seq: page.seq, revision: page.revision };
       this.isLive = this.isOpen && !!subscription && subscription === chat.joined.get(this.id);
-      this.merge(page.messages.filter(({ seq }) => seq >= oldest));
+      this.merge(page.messages.filter(({ seq }) => seq >= floor));
       chat.outbox.settle(page.messages);
     });
   }
@@ -190,6 +201,7 @@ export class RoomStore {
   /** @param {Error | null} error */
   setError(error) {
     this.error = error;
+    if (error instanceof ApiError && error.status === 404) this.forget();
   }
 
   markRead() {
