@@ -1,0 +1,118 @@
+import { daysAgo, expect, expectAccessible, test } from '../support/browser.js';
+
+const counter = (page, name) => page.getByRole('group', { name });
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+async function link(owner, supporter, form = {}) {
+  const { id, code } = await owner.call('POST', '/v1/supporter-links', form);
+  await supporter.call('POST', '/v1/supporter-links/redeem', { code });
+  return id;
+}
+
+async function enterCode(page, code) {
+  await page.getByLabel('Invite code').fill(code);
+  await button(page, 'Use code').click();
+}
+
+/** Every value in the app's storage in this browser, as one text. */
+const storedText = (page) =>
+  page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        indexedDB.open('sobriety').onsuccess = ({ target }) => {
+          const read = target.result.transaction('entries').objectStore('entries').getAll();
+          read.onsuccess = () => resolve(read.result.join() + JSON.stringify(localStorage));
+        };
+      }),
+  );
+
+test('acceptance check 11: a supporter uses a code, sees the counter, and loses it when revoked', async ({
+  signUp,
+  openApp,
+}) => {
+  const ann = await openApp(await signUp({ displayName: 'Quiet Heron' }), {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  const sam = await openApp(await signUp({ role: 'supporter', displayName: 'Kind Otter' }));
+  const kim = await openApp(await signUp({ role: 'supporter' }));
+
+  await button(ann, 'Settings').click();
+  await ann.getByRole('button', { name: /^Supporters/ }).click();
+  await button(ann, 'Invite a supporter').click();
+  await ann.getByLabel('Who is it for?').fill('Dad');
+  await ann.getByLabel('Name they will see').fill('Your eldest');
+  await button(ann, 'Create code').dblclick();
+  await expect(ann.getByText(/^\d{3} \d{3}$/)).toHaveCount(1);
+  await ann.reload();
+  await button(ann, 'Copy invitation').click();
+  await expect(ann.getByText('Copied.')).toBeVisible();
+  const code = await ann.getByText(/^\d{3} \d{3}$/).textContent();
+  expect(await ann.evaluate(() => navigator.clipboard.readText())).toContain(code);
+  await expectAccessible(ann);
+  await ann.goto('/');
+  await expect(counter(ann, /10 days/)).toBeVisible();
+
+  await enterCode(sam, code);
+  await expect(counter(sam, 'Your eldest, 10 days')).toBeVisible();
+  await expect(sam.getByRole('img', { name: /earned$/ })).toHaveCount(3);
+  await expect(sam.getByText(/alcohol|Quiet Heron|Dad/)).toHaveCount(0);
+  expect(await storedText(sam)).toContain('Kind Otter');
+  expect(await storedText(sam)).not.toContain('Your eldest');
+  await expectAccessible(sam);
+
+  await enterCode(kim, code);
+  await expect(kim.getByRole('alert')).toContainText('That code did not work.');
+  await expect(kim.getByLabel('Invite code')).toHaveValue(code);
+  await expectAccessible(kim);
+
+  await expect(ann.getByText('Dad (Kind Otter) can now see your progress')).toBeVisible();
+  await button(ann, 'Remove Dad (Kind Otter)').click();
+  await button(ann.getByRole('dialog'), 'Remove').click();
+  await expect(ann.getByText(/Kind Otter/)).toHaveCount(0);
+
+  await expect(sam.getByText(/You no longer have access/)).toBeVisible();
+  await expect(counter(sam, /Your eldest/)).toHaveCount(0);
+  await sam.reload();
+  await expect(sam.getByLabel('Invite code')).toBeVisible();
+  await expect(counter(sam, /Your eldest/)).toHaveCount(0);
+});
+
+test('field fault 8: an owner in Denver and a supporter in Tokyo see the same count', async ({
+  signUp,
+  openApp,
+}) => {
+  const owner = await signUp({ profile: { startAt: daysAgo(41.9), timezone: 'America/Denver' } });
+  const supporter = await signUp({ role: 'supporter' });
+  await link(owner, supporter);
+  const inTokyo = await openApp(supporter, { timezoneId: 'Asia/Tokyo' });
+  await expect(counter(inTokyo, 'Someone you support, 41 days')).toBeVisible();
+  const inDenver = await openApp(owner, { timezoneId: 'America/Denver' });
+  await expect(counter(inDenver, /, 41 days,/)).toBeVisible();
+});
+
+test('the reset screen names who will see it, even after a restart with no server', async ({
+  signUp,
+  openApp,
+}) => {
+  const owner = await signUp();
+  const supporter = await signUp({ role: 'supporter', displayName: 'Kind Otter' });
+  await link(owner, supporter);
+  await link(owner, await signUp({ role: 'supporter', displayName: 'Calm Wren' }));
+  const ann = await openApp(owner);
+  const sam = await openApp(supporter);
+  await expect(counter(sam, /10 days/)).toBeVisible();
+
+  await button(ann, 'Keep').first().click();
+  await expect(button(ann, 'Keep')).toHaveCount(1);
+  await expect.poll(() => storedText(ann)).toContain('"acknowledged":true');
+  await ann.route('**/v1/**', (route) => route.abort());
+  await ann.reload();
+  await expect(button(ann, 'Keep')).toHaveCount(1);
+  await button(ann, 'Reset date').click();
+  await expect(ann.getByText(/Calm Wren and Kind Otter will see your day count/)).toBeVisible();
+
+  await owner.push('profile', [{ label: 'alcohol', startAt: daysAgo(0) }]);
+  await sam.getByRole('tab', { name: 'Learn' }).click();
+  await sam.getByRole('tab', { name: 'Home' }).click();
+  await expect(counter(sam, 'Someone you support, 0 days')).toBeVisible();
+});
