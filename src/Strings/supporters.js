@@ -63,13 +63,14 @@ export const supporters = {
     label: (link) => `Remove ${nameOf(link)}`,
     /** @param {SupporterLink} link */
     question: (link) => `Remove ${nameOf(link)}?`,
-    message: 'They will no longer see your progress. We send them no message about it.',
+    message: 'They will no longer see your progress. They are not told why.',
   },
 
   newLink: {
     /** @param {SupporterLink} link */
     title: (link) => `${nameOf(link)} can now see your progress`,
-    message: 'They used your code, and see only your day count and badges. Not who you expected?',
+    message:
+      'They used your code, and see only your day count and badges. If you did not invite them, remove them.',
     keep: 'Keep',
   },
 

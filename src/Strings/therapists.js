@@ -1,6 +1,6 @@
 export const therapists = {
   title: 'Therapists',
-  intro: 'Our team has checked the licence of everyone listed here.',
+  intro: 'Our team has checked each therapist’s licence.',
   none: 'No therapists yet',
   noneMessage: 'They appear here once verified. The community rooms are open in the meantime.',
   /** @param {string[]} terms */
@@ -76,5 +76,5 @@ export const therapists = {
   },
   editProfile: 'Edit profile',
   takingClients: 'Taking new clients',
-  takingClientsHint: 'Your current clients can always write to you.',
+  takingClientsHint: 'Turning this off does not affect your current clients.',
 };

@@ -36,26 +36,26 @@ export const TherapistForm = observer(
   function TherapistForm({ onSaved }) {
     const { therapists } = useStores();
     const { profile } = therapists;
+    const [stored] = useState(() => valuesOf(profile));
     const [restored, setRestored] = useState(therapists.draft !== null);
     const [draftFailed, setDraftFailed] = useState(false);
-    const form = useForm({ ...valuesOf(profile), ...therapists.draft }, async (values) => {
+    const form = useForm({ ...stored, ...therapists.draft }, async (values) => {
       await therapists.save(values);
       onSaved?.();
     });
 
-    const { values, dirty } = form;
+    const { values } = form;
     useEffect(() => {
-      if (!dirty && !therapists.draft) return;
-      therapists.keepDraft(values).then(
+      const isEdited = JSON.stringify(values) !== JSON.stringify(stored);
+      therapists.keepDraft(isEdited ? values : null).then(
         () => setDraftFailed(false),
         () => setDraftFailed(true),
       );
-    }, [therapists, values, dirty]);
+    }, [therapists, values, stored]);
 
-    async function discard() {
-      form.reset(valuesOf(profile));
+    function discard() {
+      form.reset(stored);
       setRestored(false);
-      await therapists.keepDraft(null).catch(() => setDraftFailed(true));
     }
 
     const needsRecheck =
