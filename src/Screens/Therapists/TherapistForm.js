@@ -95,9 +95,17 @@ export const TherapistForm = observer(
         <TextField
           label={text.specialties}
           hint={text.specialtiesHint}
+          multiline
+          rows={1}
           {...form.field('specialties')}
         />
-        <TextField label={text.languages} hint={text.languagesHint} {...form.field('languages')} />
+        <TextField
+          label={text.languages}
+          hint={text.languagesHint}
+          multiline
+          rows={1}
+          {...form.field('languages')}
+        />
         <TextField
           label={text.licenceNo}
           hint={text.licenceHint}
