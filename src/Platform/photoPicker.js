@@ -1,6 +1,7 @@
 import ImageCropPicker from 'react-native-image-crop-picker';
 import { PHOTO } from '#core/therapists.js';
 import { therapists } from '../Strings/therapists.js';
+import { errand } from './errands.js';
 
 /**
  * Lets the person choose a photo and crop it square.
@@ -8,15 +9,17 @@ import { therapists } from '../Strings/therapists.js';
  */
 export async function pickPhoto() {
   try {
-    const { data } = await ImageCropPicker.openPicker({
-      mediaType: 'photo',
-      width: PHOTO.side,
-      height: PHOTO.side,
-      cropping: true,
-      cropperCircleOverlay: true,
-      forceJpg: true,
-      includeBase64: true,
-    });
+    const { data } = await errand(() =>
+      ImageCropPicker.openPicker({
+        mediaType: 'photo',
+        width: PHOTO.side,
+        height: PHOTO.side,
+        cropping: true,
+        cropperCircleOverlay: true,
+        forceJpg: true,
+        includeBase64: true,
+      }),
+    );
     return data ?? null;
   } catch (cause) {
     const { code } = /** @type {{ code?: string }} */ (cause);

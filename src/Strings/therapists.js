@@ -17,6 +17,7 @@ export const therapists = {
     about: 'About',
     specialties: 'Specialties',
     startChat: 'Start chat',
+    openChat: 'Open chat',
     needsPremium: 'One-to-one chat is part of Premium.',
     notForEmergencies:
       'Replies can take time, so chat is not for emergencies. If you need someone now, use Get help.',

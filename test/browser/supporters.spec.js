@@ -64,6 +64,8 @@ test('acceptance check 11: a supporter uses a code, sees the counter, and loses 
   await expect(kim.getByRole('alert')).toContainText('That code did not work.');
   await expect(kim.getByLabel('Invite code')).toHaveValue(code);
   await expectAccessible(kim);
+  await button(kim, 'Talk with other supporters').click();
+  await expect(kim).toHaveURL(/\/rooms\//);
 
   await expect(ann.getByText('Dad (Kind Otter) can now see your progress')).toBeVisible();
   await button(ann, 'Remove Dad (Kind Otter)').click();

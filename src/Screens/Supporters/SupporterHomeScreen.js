@@ -51,6 +51,7 @@ const Following = observer(function Following() {
 
 export const SupporterHomeScreen = observer(function SupporterHomeScreen() {
   const { navigate } = useAppNavigation();
+  const room = useStores().chat.rooms.find(({ audience }) => audience === 'supporter');
   return (
     <Screen>
       <Following />
@@ -62,7 +63,11 @@ export const SupporterHomeScreen = observer(function SupporterHomeScreen() {
             detail={text.lessonsDetail}
             onPress={() => navigate('Learn')}
           />
-          <ListRow icon={MessageCircle} title={text.room} onPress={() => navigate('Chat')} />
+          <ListRow
+            icon={MessageCircle}
+            title={text.room}
+            onPress={() => (room ? navigate('Room', { roomId: room.id }) : navigate('Chat'))}
+          />
         </Card>
       </Section>
     </Screen>

@@ -1,9 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { observer } from 'mobx-react';
 import { Banner } from '../../Components/Banner.js';
-import { Button } from '../../Components/Button.js';
 import { Card } from '../../Components/Card.js';
 import { EmptyState } from '../../Components/EmptyState.js';
 import { ProfileHeader } from '../../Components/ProfileHeader.js';
@@ -11,43 +9,20 @@ import { Screen } from '../../Components/Screen.js';
 import { Section } from '../../Components/Section.js';
 import { Text } from '../../Components/Text.js';
 import { Unloaded } from '../../Components/Unloaded.js';
-import { useForm } from '../../Components/useForm.js';
 import { useStores } from '../../Stores/context.js';
 import { therapists as strings } from '../../Strings/therapists.js';
-import { useAppNavigation } from '../navigation.js';
 import { useRefresh } from '../useRefresh.js';
+import { StartChat } from './StartChat.js';
 import { TherapistPortrait } from './TherapistPortrait.js';
 
 /** @import { ScreenProps } from '../navigation.js' */
 
 const text = strings.profile;
 
-const StartChat = observer(
-  /** @param {{ therapistId: string }} props */
-  function StartChat({ therapistId }) {
-    const { chat, premium } = useStores();
-    const { navigate } = useAppNavigation();
-    const start = useForm({}, async () => {
-      if (premium.active) navigate('Room', { roomId: await chat.startDirect(therapistId) });
-      else navigate('Paywall');
-    });
-    return (
-      <>
-        <Banner tone="danger" message={start.error} />
-        <Button
-          title={text.startChat}
-          icon={premium.active ? MessageCircle : Lock}
-          onPress={start.submit}
-        />
-      </>
-    );
-  },
-);
-
 export const TherapistScreen = observer(
   /** @param {ScreenProps<{ therapistId: string }>} props */
   function TherapistScreen({ route }) {
-    const { therapists, premium, userId } = useStores();
+    const { therapists, chat, premium, userId } = useStores();
     const { data, error, load } = therapists.directory;
     const { therapistId } = route.params;
     useRefresh(load);
@@ -64,9 +39,11 @@ export const TherapistScreen = observer(
       );
     }
     const { name, bio, specialties, languages, photoUrl, takingClients } = therapist;
-    const canStart = takingClients && therapistId !== userId;
+    const canChat = takingClients
+      ? therapistId !== userId
+      : Boolean(chat.conversationWith(therapistId));
     return (
-      <Screen footer={canStart && <StartChat therapistId={therapistId} />}>
+      <Screen footer={canChat && <StartChat therapistId={therapistId} />}>
         <ProfileHeader
           portrait={
             <TherapistPortrait photoUrl={photoUrl} size={88} label={strings.photoOf(name)} />
@@ -79,7 +56,7 @@ export const TherapistScreen = observer(
             <Text>{bio}</Text>
           </Card>
         </Section>
-        {canStart && !premium.active && <Banner icon={Lock} message={text.needsPremium} />}
+        {canChat && !premium.active && <Banner icon={Lock} message={text.needsPremium} />}
         <Text variant="small" tone="muted">
           {text.notForEmergencies}
         </Text>
