@@ -71,6 +71,7 @@ function roomsCommands(admin) {
     .action(
       staffAction(
         /**
+         * @param {import('./staff.js').Staff} staff
          * @param {string} title
          * @param {{ description?: string, supporters?: boolean }} options
          */

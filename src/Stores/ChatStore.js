@@ -188,12 +188,11 @@ export class ChatStore {
   /** @param {boolean} online */
   setOnline(online) {
     const { premium, therapists, supporters } = this.stores;
-    const missedEvents = online && !this.online;
     this.online = online;
     this.joined = new Map();
     for (const room of this.roomStores.values()) room.isLive = false;
-    if (online) void this.refresh();
-    if (missedEvents) for (const store of [premium, therapists, supporters]) void store.refresh();
+    // Events sent while there was no connection are gone.
+    if (online) for (const store of [this, premium, therapists, supporters]) void store.refresh();
   }
 
   /** @returns {Record<string, ((payload: never) => unknown) | undefined>} */

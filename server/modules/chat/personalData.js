@@ -31,7 +31,7 @@ async function* ownMessages(db, userId) {
 }
 
 /** @type {Module['exportData']} */
-export async function exportData(userId, context) {
+export const exportData = async (userId, context) => {
   /** @type {ChatDb} */
   const db = context.db;
   const [conversations, reports, blockedPeople] = await Promise.all([
@@ -48,7 +48,7 @@ export async function exportData(userId, context) {
     context.services.chat.blocks.list(userId),
   ]);
   return { messages: ownMessages(db, userId), conversations, reports, blockedPeople };
-}
+};
 
 /**
  * Takes a person's name off their messages, and their words too if they asked. Their reports,

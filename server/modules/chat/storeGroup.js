@@ -46,15 +46,16 @@ const keyOf = ({ senderId, clientId }) => `${senderId} ${clientId}`;
  * @param {Post[]} posts
  */
 async function readSenders({ rowsOf, now }, trx, posts) {
-  /** @type {{ rows: Sender[] }} */
-  const { rows } = await sql`
+  /** @type {import('kysely').RawBuilder<Sender>} */
+  const query = sql`
     select post."senderId", users."displayName", users."acceptsRoomRules",
       (select count(*) from messages where "senderId" = users.id
         and "sentAt" > ${toIso(now() - SEND_RATE.per)}) as recent,
       (select id from messages where "senderId" = users.id
         and "clientId" = post."clientId") as "originalId"
     from ${rowsOf({ senderId: 'text', clientId: 'text' }, posts)} as post
-    join users on users.id = post."senderId"`.execute(trx);
+    join users on users.id = post."senderId"`;
+  const { rows } = await query.execute(trx);
   const originalIds = rows.map((row) => row.originalId).filter((id) => id !== null);
   const originals =
     originalIds.length > 0

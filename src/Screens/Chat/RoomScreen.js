@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCover } from '../../Components/Curtain.js';
 import { Screen } from '../../Components/Screen.js';
 import { Text } from '../../Components/Text.js';
 import { Toast } from '../../Components/Toast.js';
@@ -31,7 +32,9 @@ export const RoomScreen = observer(
 
     const title = summary ? roomTitle(summary) : text.title;
     useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
-    useFocusEffect(room.open);
+    // Behind the app lock nobody is reading.
+    const covered = useCover() !== null;
+    useFocusEffect(useCallback(() => (covered ? undefined : room.open()), [covered, room]));
     useEffect(() => {
       const timer = setTimeout(() => setNotice(''), NOTICE_SHOWN);
       return () => clearTimeout(timer);
