@@ -33,12 +33,20 @@ export const email = z
   .regex(z.regexes.html5Email, messages.notAnEmail)
   .regex(/@.+\../, messages.notAnEmail);
 
-/** Six digits, with whatever spaces or dashes came along when they were copied. */
-export const sixDigitCode = z
+/** A code, with whatever spaces or dashes came along when it was copied. */
+const copiedCode = z
   .string(messages.notACode)
   .max(40, messages.notACode)
-  .overwrite((text) => text.normalize('NFKC').replace(/[\s.‐-―-]/g, ''))
-  .regex(/^\d{6}$/, messages.notACode);
+  .overwrite((text) => text.normalize('NFKC').replace(/[\s.‐-―-]/g, ''));
+
+export const sixDigitCode = copiedCode.regex(/^\d{6}$/, messages.notACode);
+
+/** A sign-in mail also has a code of this many letters, which is too long to guess. */
+export const LONG_CODE_LENGTH = 16;
+
+const signInCode = copiedCode
+  .toUpperCase()
+  .regex(new RegExp(`^(\\d{6}|[A-Z]{${LONG_CODE_LENGTH}})$`), messages.notASignInCode);
 
 /** @param {string} tag */
 function canonicalLocale(tag) {
@@ -50,7 +58,7 @@ function canonicalLocale(tag) {
 }
 
 export const codeRequest = z.object({ email });
-export const codeAnswer = z.object({ email, code: sixDigitCode });
+export const codeAnswer = z.object({ email, code: signInCode });
 
 export const userPatch = z
   .object({

@@ -19,6 +19,7 @@ export const messages = {
   notAnOption: (options) => `Choose one of: ${options.join(', ')}.`,
   notAnEmail: 'Enter an e-mail address, such as name@example.com.',
   notACode: 'Enter the six digits.',
+  notASignInCode: 'Enter the six digits, or the long code from the same e-mail.',
   notALocale: 'Use a language tag, such as en-GB.',
   notAnId: 'This must be a UUID.',
   notOwnId: 'This id does not belong to this record.',

@@ -20,6 +20,13 @@ function inWords(seconds) {
   return `${Math.ceil(seconds / 3600)} hours`;
 }
 
+/**
+ * A key starts with the hash of the first one it names, so that all of their counts can be found.
+ * @param {string} name
+ * @param {string[]} who
+ */
+const keyOf = (name, who) => `${hashOf(who[0])}.${hashOf(name, ...who)}`;
+
 /** Counts in the database, so a limit holds across nodes and restarts. */
 export class RateLimiter {
   /** @type {Kysely<Tables>} */
@@ -46,7 +53,7 @@ export class RateLimiter {
     const lapsed = sql`rate_limits."expiresAt" <= ${toIso(now)}`;
     const { used, expiresAt } = await this.#db
       .insertInto('rate_limits')
-      .values({ key: hashOf(name, ...who), used: 1, expiresAt: toIso(now + per) })
+      .values({ key: keyOf(name, who), used: 1, expiresAt: toIso(now + per) })
       .onConflict((conflict) =>
         conflict.column('key').doUpdateSet({
           used: sql`case when ${lapsed} then 1 else rate_limits.used + 1 end`,
@@ -67,9 +74,19 @@ export class RateLimiter {
    * @param {string[]} who
    */
   async clear({ name }, ...who) {
-    await this.#db
+    await this.#db.deleteFrom('rate_limits').where('key', '=', keyOf(name, who)).execute();
+  }
+
+  /**
+   * Removes every count that names someone first, for an account being erased.
+   * @param {Db} trx
+   * @param {string} who
+   */
+  async forget(trx, who) {
+    await trx
       .deleteFrom('rate_limits')
-      .where('key', '=', hashOf(name, ...who))
+      .where('key', '>', `${hashOf(who)}.`)
+      .where('key', '<', `${hashOf(who)}/`)
       .execute();
   }
 

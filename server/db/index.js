@@ -18,7 +18,8 @@ import { openSqlite } from './sqlite.js';
  * @property {'sqlite' | 'postgres'} engine
  * @property {(columns: ColumnTypes, rows: Record<string, unknown>[]) => RawBuilder<unknown>} rowsOf
  *   Any number of rows as a subquery whose text never changes, to join on or insert from.
- * @property {() => Promise<void>} scrub Clears deleted content out of the files in DATA_DIR.
+ * @property {(options?: { howeverLarge?: boolean }) => Promise<void>} scrub Clears deleted content
+ *   out of the files in DATA_DIR. Fragments stay in a large file until `howeverLarge` is given.
  * @property {() => Promise<void>} close
  */
 

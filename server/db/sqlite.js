@@ -2,6 +2,7 @@ import { chmodSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { scrubberOf } from './sqliteScrub.js';
 
 /** @import { DatabaseConnection, SqliteDatabase } from 'kysely' */
 /** @import { Database } from './index.js' */
@@ -107,9 +108,7 @@ export function openSqlite(folder) {
       const values = JSON.stringify(rows.map((row) => names.map((name) => row[name])));
       return sql`(select ${sql.raw(picks)} from jsonb_each(${values}))`;
     },
-    async scrub() {
-      await sql`pragma wal_checkpoint(truncate)`.execute(db);
-    },
+    scrub: scrubberOf(sqlite, db),
     close: () => db.destroy(),
   };
 }

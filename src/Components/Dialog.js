@@ -5,6 +5,7 @@ import { common } from '../Strings/common.js';
 import { makeStyles, radius, size, space } from '../Theme/index.js';
 import { OnCard } from './Card.js';
 import { KeyboardFrame } from './controls/keyboard';
+import { Curtain, useCover } from './Curtain.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
@@ -21,35 +22,41 @@ import { Text } from './Text.js';
 export function Dialog({ visible, title, onClose, children }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const cover = useCover();
   if (!visible) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onClose()}
+      aria-label={cover?.title ?? title}
+      onRequestClose={() => cover || onClose()}
     >
-      <KeyboardFrame style={styles.overlay}>
-        <View style={[styles.centre, { marginTop: top, marginBottom: bottom }]}>
-          <View style={styles.dialog} onAccessibilityEscape={() => onClose()}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <Row justify="space-between" align="flex-start">
-                <Text variant="heading" level={2}>
-                  {title}
-                </Text>
-                <IconButton
-                  icon={X}
-                  label={common.dismiss}
-                  onPress={onClose}
-                  style={styles.close}
-                />
-              </Row>
-              <OnCard value>{children}</OnCard>
-            </ScrollView>
+      <Curtain>
+        <KeyboardFrame style={styles.overlay}>
+          <View style={[styles.centre, { marginTop: top, marginBottom: bottom }]}>
+            <View style={styles.dialog} onAccessibilityEscape={() => onClose()}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                <Row justify="space-between" align="flex-start">
+                  <Text variant="heading" level={2}>
+                    {title}
+                  </Text>
+                  <IconButton
+                    icon={X}
+                    label={common.dismiss}
+                    onPress={onClose}
+                    style={styles.close}
+                  />
+                </Row>
+                <OnCard value>{children}</OnCard>
+              </ScrollView>
+            </View>
           </View>
-        </View>
-      </KeyboardFrame>
+        </KeyboardFrame>
+      </Curtain>
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { enableScreens } from 'react-native-screens';
+import { useCover } from '../Components/Curtain.js';
 import { navigation as text } from '../Strings/navigation.js';
 import { useNavigationTheme } from '../Theme/index.js';
 import { AppHeader } from './AppHeader.js';
@@ -29,9 +30,6 @@ const SCREEN_OPTIONS = {
   ),
 };
 
-/** @type {import('@react-navigation/native').DocumentTitleOptions} */
-const DOCUMENT_TITLE = { formatter: (options) => text.pageTitle(options?.title) };
-
 /**
  * The screens open to someone at one stage, such as signed out. It starts on the first.
  * @param {{ routes: Route[], passing?: boolean, children?: import('react').ReactNode }} props A
@@ -39,11 +37,12 @@ const DOCUMENT_TITLE = { formatter: (options) => text.pageTitle(options?.title) 
  */
 export function RouteStack({ routes, passing, children }) {
   const linking = useMemo(() => linkingFor(routes), [routes]);
+  const cover = useCover();
   return (
     <NavigationContainer
       theme={useNavigationTheme()}
       linking={passing ? undefined : linking}
-      documentTitle={DOCUMENT_TITLE}
+      documentTitle={{ formatter: (options) => text.pageTitle(cover?.title ?? options?.title) }}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {routes.map(({ name, title, component }) => (

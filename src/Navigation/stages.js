@@ -11,7 +11,7 @@ import { learnRoutes, learnTab } from './routes/learn.js';
 import { logRoutes, logTabs } from './routes/logs.js';
 import { chatTab, inboxTab, peopleRoutes, supporterHomeTab } from './routes/people.js';
 import { premiumRoutes } from './routes/premium.js';
-import { privacyRoutes } from './routes/privacy.js';
+import { privacyRoutes, signedOutPrivacyRoutes } from './routes/privacy.js';
 import { tabsRoute } from './tabsRoute.js';
 
 /** @import { AccountStores } from '../Stores/AccountStores.js' */
@@ -21,7 +21,7 @@ const memberRoutes = [...learnRoutes, ...peopleRoutes, ...premiumRoutes, ...sign
 
 /** The screens open to someone at each stage. The last three are the roles. */
 export const STAGES = {
-  signedOut: [...welcomeRoutes, ...helpRoutes],
+  signedOut: [...welcomeRoutes, ...signedOutPrivacyRoutes, ...helpRoutes],
   choosingRole: [roleRoute, ...signedInRoutes],
   firstSync: [firstSyncRoute, ...signedInRoutes],
   setup: [setupRoute, ...signedInRoutes],

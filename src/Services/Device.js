@@ -15,6 +15,9 @@ import { removing, Storage } from './Storage.js';
 const USER = 'user';
 const TOKEN = 'token';
 
+/** The app lock's PIN. It lasts as long as the session that set it. */
+export const LOCK = 'lock';
+
 /**
  * Where a device notes whose records it kept through a restore, without keeping their address.
  * @param {User} user
@@ -44,7 +47,7 @@ export class Device {
       if (user && token) return { token, user };
       if (user) await this.erase(user, 'unauthorized');
       // A keychain outlives the app, so a token with no user is left from an earlier install.
-      if (token) await this.platform.secrets.remove(TOKEN);
+      if (token) await this.removeSecrets();
       return null;
     });
   }
@@ -56,6 +59,7 @@ export class Device {
       const formerId = await this.storage.get(restoredKey(user));
       const adopts = formerId !== undefined && formerId !== user.id;
       const adopted = adopts ? await adoptRecords(this.storage, formerId, user.id) : {};
+      await this.platform.secrets.remove(LOCK);
       await this.platform.secrets.set(TOKEN, token);
       await this.storage.write({ ...adopted, [restoredKey(user)]: null, [USER]: user });
     });
@@ -76,9 +80,14 @@ export class Device {
     await account.close({ keepUnsent: ending === 'unauthorized' || ending === 'server_restored' });
     await this.whileSignedIn(token, async () => {
       await this.erase(user, ending);
-      await this.platform.secrets.remove(TOKEN);
+      await this.removeSecrets();
     });
     this.platform.windows.announce('session');
+  }
+
+  async removeSecrets() {
+    await this.platform.secrets.remove(LOCK);
+    await this.platform.secrets.remove(TOKEN);
   }
 
   /**

@@ -34,6 +34,9 @@ export class SessionStore {
   /** The address that a code was last sent to. */
   email = '';
 
+  /** Too many codes were asked for, so the one to use is already in the inbox. */
+  codeWasHeld = false;
+
   /** @type {Ending | null} */
   leaving = null;
 
@@ -109,8 +112,14 @@ export class SessionStore {
   /** @param {string} address */
   async requestCode(address) {
     const { email } = validate(codeRequest, { email: address });
-    await this.app.device.api.post('/v1/auth/code', { email });
-    runInAction(() => (this.email = email));
+    const sent = await this.app.device.api.post('/v1/auth/code', { email }).then(
+      () => true,
+      (error) => (error.code === 'code_already_sent' ? false : Promise.reject(error)),
+    );
+    runInAction(() => {
+      this.email = email;
+      this.codeWasHeld = !sent;
+    });
   }
 
   /** @param {string} code */

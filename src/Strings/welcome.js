@@ -21,6 +21,7 @@ export const welcome = {
     signIn: 'Sign in',
     resend: 'Send a new code',
     resent: 'A new code is on its way.',
+    held: 'Many codes have been asked for, so we did not send another. Use the long code in the newest e-mail.',
     noAddress: 'First, tell us where to send your code.',
     enterAddress: 'Enter your address',
   },

@@ -1,4 +1,5 @@
-import { DECLARATIONS, RECORD_TYPES } from '#core/records/types.js';
+import { exportKey } from '#core/export.js';
+import { RECORD_TYPES } from '#core/records/types.js';
 import { deleteCounter } from './queries.js';
 
 /** @import { Module } from '../index.js' */
@@ -9,19 +10,13 @@ export { Sync as Service } from './Sync.js';
 /** @typedef {import('./writeGroup.js').Written} Written */
 /** @typedef {import('./queries.js').Tables} SyncTables */
 
-/** @param {string} name */
-const camelCase = (name) => name.replace(/-(.)/g, (_, letter) => letter.toUpperCase());
-
 /**
  * Each value is read as it is sent: pages of records, each record as JSON text.
  * @type {Module['exportData']}
  */
 export const exportData = async (userId, { services }) =>
   Object.fromEntries(
-    RECORD_TYPES.map((type) => [
-      camelCase(DECLARATIONS[type].plural),
-      services.sync.pages(userId, type),
-    ]),
+    RECORD_TYPES.map((type) => [exportKey(type), services.sync.pages(userId, type)]),
   );
 
 /**

@@ -5,6 +5,7 @@ import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../../Strings/common.js';
 import { makeStyles, size, space, useTheme } from '../../Theme/index.js';
+import { useCover } from '../Curtain.js';
 import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
@@ -38,6 +39,7 @@ export function Select({ label, options, value, onChange, placeholder, invalid, 
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const [open, setOpen] = useState(false);
+  const cover = useCover();
   const shown = options.find((option) => option.value === value)?.label ?? placeholder;
 
   /** @param {string} chosen */
@@ -50,7 +52,7 @@ export function Select({ label, options, value, onChange, placeholder, invalid, 
     <DropDownPicker
       listMode="MODAL"
       dropDownDirection="BOTTOM"
-      open={open}
+      open={open && !cover}
       setOpen={setOpen}
       items={[...options]}
       value={value}

@@ -1,4 +1,5 @@
-import { AccessibilityInfo, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { openUrl } from '../../Platform/errands.js';
 
 // What keyboards and screen readers need beyond the props that phones and browsers share.
 
@@ -25,7 +26,7 @@ export function optionProps(_tabStop) {
  * @returns {object}
  */
 export function linkProps(url) {
-  return { onPress: () => Linking.openURL(url) };
+  return { onPress: () => openUrl(url) };
 }
 
 /**

@@ -18,7 +18,13 @@ export const CodeScreen = observer(function CodeScreen() {
   const { session } = useAppStores();
   const navigation = useAppNavigation();
   const [resent, setResent] = useState(false);
-  const form = useForm({ code: '' }, ({ code }) => session.verifyCode(code));
+  const [long, setLong] = useState(false);
+  const form = useForm({ code: '' }, ({ code }) =>
+    session.verifyCode(code).catch((error) => {
+      if (error.code === 'use_long_code') setLong(true);
+      throw error;
+    }),
+  );
   const resend = useForm({}, async () => {
     setResent(false);
     await session.requestCode(session.email);
@@ -38,7 +44,8 @@ export const CodeScreen = observer(function CodeScreen() {
       <Text>{text.sentTo(session.email)}</Text>
       <TextField
         label={text.label}
-        inputMode="numeric"
+        inputMode={long || session.codeWasHeld ? 'text' : 'numeric'}
+        autoCorrect={false}
         autoComplete="one-time-code"
         autoFocus
         enterKeyHint="go"
@@ -46,7 +53,7 @@ export const CodeScreen = observer(function CodeScreen() {
         {...form.field('code')}
       />
       <Banner tone="danger" message={form.error ?? resend.error} />
-      <Banner icon={Mail} message={resent ? text.resent : null} />
+      <Banner icon={Mail} message={session.codeWasHeld ? text.held : resent ? text.resent : null} />
       <Button title={text.signIn} busy={form.busy} onPress={form.submit} />
       <Button title={text.resend} kind="quiet" onPress={resend.submit} />
     </Screen>
