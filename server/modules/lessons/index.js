@@ -1,1 +1,2 @@
-export {};
+export { Lessons as Service } from './Lessons.js';
+export { routes } from './routes.js';
