@@ -1,0 +1,98 @@
+import { useFocusEffect } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { observer } from 'mobx-react';
+import { useCallback, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { filterLessons, topicsOf } from '#core/lessons.js';
+import { Banner } from '../../Components/Banner.js';
+import { EmptyState } from '../../Components/EmptyState.js';
+import { ErrorState } from '../../Components/ErrorState.js';
+import { Loading } from '../../Components/Loading.js';
+import { Screen } from '../../Components/Screen.js';
+import { Stack } from '../../Components/Stack.js';
+import { Text } from '../../Components/Text.js';
+import { useStores } from '../../Stores/context.js';
+import { learn } from '../../Strings/learn.js';
+import { space } from '../../Theme/index.js';
+import { useAppNavigation } from '../navigation.js';
+import { LessonCard } from './LessonCard.js';
+import { LessonFilters } from './LessonFilters.js';
+
+/** @import { Filter } from './LessonFilters.js' */
+
+/** @type {Filter} */
+const EVERYTHING = { audience: null, topic: null };
+
+export const LearnScreen = observer(function LearnScreen() {
+  const navigation = useAppNavigation();
+  const { lessons, me } = useStores();
+  const { data, error, load } = lessons.catalogue;
+  const [chosen, setFilter] = useState(/** @type {Filter | null} */ (null));
+  useFocusEffect(useCallback(() => void lessons.refresh(), [lessons]));
+
+  if (!data) {
+    return (
+      <Screen>{error ? <ErrorState message={error.message} onRetry={load} /> : <Loading />}</Screen>
+    );
+  }
+
+  const filter = chosen ?? { audience: me.user.role, topic: null };
+  const topics = topicsOf(filterLessons(data, { audience: filter.audience }));
+  const cards = filterLessons(data, filter).map((lesson) => ({
+    lesson,
+    locked: lessons.isLocked(lesson),
+    completed: lessons.completedIds.has(lesson.id),
+  }));
+  const next = cards.find(({ locked, completed }) => !locked && !completed);
+  const done = cards.filter(({ completed }) => completed).length;
+
+  return (
+    <Screen scroll={false} style={styles.screen}>
+      <FlatList
+        data={cards}
+        keyExtractor={({ lesson }) => lesson.id}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Stack>
+            <LessonFilters filter={filter} topics={topics} onChange={setFilter} />
+            {error && <Banner icon={CloudOff} message={learn.offline} />}
+            {done > 0 && (
+              <Text variant="small" tone="muted">
+                {learn.progress(done, cards.length)}
+              </Text>
+            )}
+          </Stack>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={BookOpen}
+            title={learn.emptyTitle}
+            message={learn.emptyMessage}
+            action={
+              data.length > 0
+                ? { title: learn.showAll, onPress: () => setFilter(EVERYTHING) }
+                : null
+            }
+          />
+        }
+        renderItem={({ item }) => (
+          <LessonCard
+            {...item}
+            next={item === next}
+            onPress={() =>
+              item.locked
+                ? navigation.navigate('Paywall')
+                : navigation.navigate('Lesson', { id: item.lesson.id })
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  screen: { paddingHorizontal: 0 },
+  list: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xl },
+});

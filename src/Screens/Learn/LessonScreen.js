@@ -1,0 +1,88 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Lock from 'lucide-react-native/icons/lock';
+import { observer } from 'mobx-react';
+import { useEffect } from 'react';
+import { EmptyState } from '../../Components/EmptyState.js';
+import { ErrorState } from '../../Components/ErrorState.js';
+import { Loading } from '../../Components/Loading.js';
+import { Screen } from '../../Components/Screen.js';
+import { Stack } from '../../Components/Stack.js';
+import { Text } from '../../Components/Text.js';
+import { useStores } from '../../Stores/context.js';
+import { Resource } from '../../Stores/Resource.js';
+import { learn } from '../../Strings/learn.js';
+import { space } from '../../Theme/index.js';
+import { Completion } from './Completion.js';
+
+/** Unlike React's `lazy`, a resource can be tried again after the connection failed it. */
+const renderer = new Resource(() => import('./LessonText.js'));
+
+export const LessonScreen = observer(
+  /** @param {import('../navigation.js').ScreenProps<{ id: string }>} props */
+  function LessonScreen({ navigation, route }) {
+    const { lessons, premium } = useStores();
+    const text = lessons.text(route.params.id);
+    const { data: lesson } = text;
+    const load = () => Promise.all([text.load(), renderer.load()]);
+    useEffect(() => {
+      void text.load();
+      void renderer.load();
+    }, [text, premium.active]);
+
+    if (lesson === 'gone') {
+      const action = {
+        title: learn.backToLessons,
+        onPress: () => navigation.popTo('Tabs', { screen: 'Learn' }),
+      };
+      return (
+        <Screen>
+          <EmptyState icon={BookOpen} title={learn.goneTitle} action={action} />
+        </Screen>
+      );
+    }
+
+    if (lesson === 'locked' || (lesson && lessons.isLocked(lesson))) {
+      return (
+        <Screen>
+          <EmptyState
+            icon={Lock}
+            title={learn.lockedTitle}
+            message={learn.lockedMessage}
+            action={{ title: learn.seePremium, onPress: () => navigation.navigate('Paywall') }}
+          />
+        </Screen>
+      );
+    }
+
+    if (!lesson || !renderer.data) {
+      return (
+        <Screen>
+          {(lesson ? renderer : text).error ? (
+            <ErrorState
+              title={learn.notSavedTitle}
+              message={learn.notSavedMessage}
+              onRetry={load}
+            />
+          ) : (
+            <Loading />
+          )}
+        </Screen>
+      );
+    }
+
+    const { LessonText } = renderer.data;
+    return (
+      <Screen footer={<Completion lessonId={lesson.id} />}>
+        <Stack gap={space.xs}>
+          <Text variant="title" level={2}>
+            {lesson.title}
+          </Text>
+          <Text variant="small" tone="muted">
+            {learn.about(lesson)}
+          </Text>
+        </Stack>
+        <LessonText lesson={lesson} />
+      </Screen>
+    );
+  },
+);

@@ -1,0 +1,33 @@
+export const learn = {
+  title: 'Learn',
+  lesson: 'Lesson',
+  audience: 'Lessons for',
+  audiences: {
+    recovery: 'Recovery',
+    supporter: 'Supporters',
+    therapist: 'Therapists',
+    all: 'All',
+  },
+  topic: 'Topic',
+  allTopics: 'All topics',
+  upNext: 'Up next',
+  premium: 'Premium',
+  locked: 'Locked',
+  completed: 'Completed',
+  markComplete: 'Mark complete',
+  backToLessons: 'Back to lessons',
+  /** @param {{ topic: string, readingMinutes: number }} lesson */
+  about: ({ topic, readingMinutes }) => `${topic} · ${readingMinutes}\u00a0min read`,
+  /** @param {number} done @param {number} total */
+  progress: (done, total) => `${done} of ${total} completed`,
+  emptyTitle: 'No lessons here yet',
+  emptyMessage: 'New ones will appear as they are published.',
+  showAll: 'Show all lessons',
+  offline: 'Showing the lessons saved on this device. Any you have opened before can be read.',
+  notSavedTitle: 'This lesson is not on your device yet',
+  notSavedMessage: 'Open it once while you are online, and you can read it anywhere after that.',
+  goneTitle: 'This lesson is no longer available',
+  lockedTitle: 'This lesson is part of Premium',
+  lockedMessage: 'Lessons about staying safe are always free.',
+  seePremium: 'See Premium',
+};
