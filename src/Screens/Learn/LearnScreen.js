@@ -18,6 +18,7 @@ import { space } from '../../Theme/index.js';
 import { useAppNavigation } from '../navigation.js';
 import { LessonCard } from './LessonCard.js';
 import { LessonFilters } from './LessonFilters.js';
+import { lessonRenderer } from './lessonRenderer.js';
 
 /** @import { Filter } from './LessonFilters.js' */
 
@@ -29,7 +30,12 @@ export const LearnScreen = observer(function LearnScreen() {
   const { lessons, me } = useStores();
   const { data, error, load } = lessons.catalogue;
   const [chosen, setFilter] = useState(/** @type {Filter | null} */ (null));
-  useFocusEffect(useCallback(() => void lessons.refresh(), [lessons]));
+  useFocusEffect(
+    useCallback(() => {
+      void lessons.refresh();
+      void lessonRenderer.load();
+    }, [lessons]),
+  );
 
   if (!data) {
     return (

@@ -9,13 +9,10 @@ import { Screen } from '../../Components/Screen.js';
 import { Stack } from '../../Components/Stack.js';
 import { Text } from '../../Components/Text.js';
 import { useStores } from '../../Stores/context.js';
-import { Resource } from '../../Stores/Resource.js';
 import { learn } from '../../Strings/learn.js';
 import { space } from '../../Theme/index.js';
 import { Completion } from './Completion.js';
-
-/** Unlike React's `lazy`, a resource can be tried again after the connection failed it. */
-const renderer = new Resource(() => import('./LessonText.js'));
+import { lessonRenderer } from './lessonRenderer.js';
 
 export const LessonScreen = observer(
   /** @param {import('../navigation.js').ScreenProps<{ id: string }>} props */
@@ -23,10 +20,10 @@ export const LessonScreen = observer(
     const { lessons, premium } = useStores();
     const text = lessons.text(route.params.id);
     const { data: lesson } = text;
-    const load = () => Promise.all([text.load(), renderer.load()]);
+    const load = () => Promise.all([text.load(), lessonRenderer.load()]);
     useEffect(() => {
       void text.load();
-      void renderer.load();
+      void lessonRenderer.load();
     }, [text, premium.active]);
 
     if (lesson === 'gone') {
@@ -54,10 +51,10 @@ export const LessonScreen = observer(
       );
     }
 
-    if (!lesson || !renderer.data) {
+    if (!lesson || !lessonRenderer.data) {
       return (
         <Screen>
-          {(lesson ? renderer : text).error ? (
+          {(lesson ? lessonRenderer : text).error ? (
             <ErrorState
               title={learn.notSavedTitle}
               message={learn.notSavedMessage}
@@ -70,7 +67,7 @@ export const LessonScreen = observer(
       );
     }
 
-    const { LessonText } = renderer.data;
+    const { LessonText } = lessonRenderer.data;
     return (
       <Screen footer={<Completion lessonId={lesson.id} />}>
         <Stack gap={space.xs}>
