@@ -29,6 +29,12 @@ test('a file saved on Windows gives the same lesson', async () => {
   );
 });
 
+test('no-break spaces from a web page are read as spaces', async () => {
+  const text = lessonFile({}, '## A heading\n\n- An item');
+  const pasted = text.replaceAll(' ', '\u00a0');
+  assert.deepEqual(await readOne({ 'a.md': pasted }), await readOne({ 'a.md': text }));
+});
+
 test('front matter is read as people type it', async () => {
   const text =
     '\n--- \nTitle:  1984 \nAudience: Supporters\ntopic: Books\npremium: Yes\norder:\n---\nHi';

@@ -23,7 +23,8 @@ async function readText(file) {
   const bytes = await readFile(file);
   try {
     const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-    return withoutControls(text.replace(/\r\n?/g, '\n')).normalize();
+    // Pasted text brings no-break spaces, which neither Markdown nor YAML takes for spaces.
+    return withoutControls(text.replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ')).normalize();
   } catch {
     throw fileFault('This is not UTF-8 text. Save it again with the encoding set to UTF-8.');
   }

@@ -17,12 +17,7 @@ const AUDIENCE_OPTIONS = AUDIENCES.map((audience) => ({
 /** @param {{ children: import('react').ReactNode }} props */
 function Sideways({ children }) {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.line}
-      style={styles.edgeToEdge}
-    >
+    <ScrollView horizontal contentContainerStyle={styles.line} style={styles.edgeToEdge}>
       {children}
     </ScrollView>
   );

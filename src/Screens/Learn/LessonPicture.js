@@ -30,7 +30,7 @@ export const LessonPicture = observer(
           // Its own disk cache would outlive signing out.
           <Image
             source={{ uri }}
-            alt={alt ?? ''}
+            accessibilityLabel={alt ?? ''}
             accessible={Boolean(alt)}
             cachePolicy="memory"
             style={StyleSheet.absoluteFill}

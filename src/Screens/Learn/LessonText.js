@@ -27,12 +27,6 @@ const useStyles = makeStyles(({ colors }) => {
     strong: { fontWeight: '700' },
     link: { color: colors.primary, textDecorationLine: 'underline' },
     image: { width: '100%', borderRadius: radius.lg },
-    blockquote: {
-      gap: space.sm,
-      padding: space.lg,
-      borderRadius: radius.lg,
-      backgroundColor: colors.care,
-    },
     list: { gap: space.sm },
     item: { flexDirection: 'row', gap: space.xs },
     marker: { flexShrink: 0, minWidth: scaled(20) },

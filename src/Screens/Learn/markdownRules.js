@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { Text as Span, View } from 'react-native';
 import { isWebLink } from '#core/lessons.js';
+import { Card } from '../../Components/Card.js';
 import { linkProps } from '../../Components/controls/access';
 import { Link } from '../../Components/Link.js';
 import { Text } from '../../Components/Text.js';
@@ -14,6 +15,12 @@ const wordsOf = (node) =>
 
 /** @param {ASTNode} node */
 const opensWebPage = (node) => isWebLink(node.attributes.href ?? '');
+
+/**
+ * A link on a line of its own has room to be big enough for a thumb, and needs no bullet.
+ * @param {ASTNode} [line]
+ */
+const isLoneLink = (line) => line?.children.length === 1 && opensWebPage(line.children[0]);
 
 /**
  * The screen's header and the lesson's title take the first two levels.
@@ -32,10 +39,10 @@ const heading = (node, children, _parents, styles) => {
 /** @type {RenderFunction} */
 const textgroup = (node, children, parents, styles) => {
   if (parents[0].type.startsWith('heading')) return <Fragment key={node.key}>{children}</Fragment>;
-  const [first, ...others] = node.children;
-  // A link on a line of its own has room to be big enough for a thumb.
-  if (others.length === 0 && first && opensWebPage(first)) {
-    return <Link key={node.key} small title={wordsOf(first)} url={first.attributes.href} />;
+  if (isLoneLink(node)) {
+    return (
+      <Link key={node.key} small title={wordsOf(node)} url={node.children[0].attributes.href} />
+    );
   }
   return (
     <Text key={node.key} selectable style={styles.prose}>
@@ -46,22 +53,28 @@ const textgroup = (node, children, parents, styles) => {
 
 /** @type {RenderFunction} */
 const list = (node, children, _parents, styles) => (
-  <View key={node.key} role="list" style={!isListOfLinks(node) && styles.list}>
+  <View key={node.key} role="list" style={styles.list}>
     {children}
   </View>
 );
 
-/** @param {ASTNode} node */
-const isListOfLinks = (node) =>
-  node.type === 'bullet_list' &&
-  node.children.every(({ children: [group] }) => {
-    return group?.children.length === 1 && opensWebPage(group.children[0]);
-  });
+/**
+ * A quotation that opens in bold is a warning. Any other is words to borrow.
+ * @type {RenderFunction}
+ */
+const blockquote = (node, children) => {
+  const warns = node.children[0]?.children[0]?.children[0]?.type === 'strong';
+  return (
+    <Card key={node.key} tone={warns ? 'care' : 'soft'}>
+      {children}
+    </Card>
+  );
+};
 
 /** @type {RenderFunction} */
 const listItem = (node, children, [parent], styles) => (
   <View key={node.key} role="listitem" style={styles.item}>
-    {!isListOfLinks(parent) && (
+    {(parent.type === 'ordered_list' || !isLoneLink(node.children[0])) && (
       <Text tone="primary" bold style={[styles.prose, styles.marker]}>
         {parent.type === 'ordered_list'
           ? `${Number(parent.attributes.start ?? 1) + node.index}.`
@@ -99,6 +112,7 @@ export function markdownRules(pictures) {
     softbreak: () => ' ',
     hardbreak: (_node, _children, parents) =>
       parents.some(({ type }) => type === 'textgroup') ? '\n' : null,
+    blockquote,
     bullet_list: list,
     ordered_list: list,
     list_item: listItem,
