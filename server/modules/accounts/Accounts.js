@@ -139,8 +139,10 @@ export class Accounts {
         .returning('email')
         .executeTakeFirst();
       if (user?.email) await this.codes.forget(trx, user.email);
+      await context.limits.forget(trx, userId);
       await context.events.forget(trx, userId);
     });
-    await context.scrub();
+    // The account is gone either way, and the nightly scrub tries again.
+    await context.scrub().catch((err) => context.log.error({ err }, 'the files were not scrubbed'));
   }
 }

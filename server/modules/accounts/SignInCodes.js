@@ -1,9 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
-import { DAY, HOUR, MINUTE, toIso } from '#core/time.js';
+import { LONG_CODE_LENGTH } from '#core/account.js';
+import { MINUTE, toIso } from '#core/time.js';
 import { ApiError } from '../../errors.js';
 import { hashOf } from '../../hash.js';
 import { smtpSender } from '../../providers/mail.js';
+import { SignInLimits } from './SignInLimits.js';
 
 /** @import { Kysely } from 'kysely' */
 /** @import { Context } from '../../context.js' */
@@ -12,28 +14,27 @@ import { smtpSender } from '../../providers/mail.js';
 const MINUTES_VALID = 10;
 const NEWEST_CODES_TRIED = 3;
 
-/*
- * One client runs out of tries well before the mailbox does, so a stranger cannot spend the owner's
- * share. Many strangers together can, but every count lapses within a day.
- */
-const CODES_BY_CLIENT = { name: 'codes by client', most: 120, per: MINUTE };
-const CODES_BY_PAIR = { name: 'codes by pair', most: 10, per: 15 * MINUTE };
-const CODES_BY_MAILBOX = { name: 'codes by mailbox', most: 60, per: HOUR };
-const GUESSES_BY_CLIENT = { name: 'guesses by client', most: 240, per: MINUTE };
-const GUESSES_BY_PAIR = { name: 'guesses by pair', most: 10, per: 15 * MINUTE };
-const DAILY_GUESSES_BY_PAIR = { name: 'daily guesses by pair', most: 30, per: DAY };
-const GUESSES_BY_MAILBOX = { name: 'guesses by mailbox', most: 100, per: DAY };
+/** No vowels, so that no word is spelled. Sixteen of these make 69 bits. */
+const LETTERS = 'BCDFGHJKLMNPQRSTVWXZ';
 
 /**
- * Anyone may see this in an inbox or on a lock screen, so it does not say what the app is for.
  * @param {string} code
+ * @param {string} longCode
  */
-const mailWith = (code) => ({
+const mailWith = (code, longCode) => ({
+  // Anyone may see this in an inbox or on a lock screen, so it does not say what the app is for.
   subject: 'Your sign-in code',
   text:
     `Your sign-in code is ${code}\n\nIt works once, for ${MINUTES_VALID} minutes.\n` +
-    'If you did not ask for it, you can ignore this message.\n',
+    'If you did not ask for it, you can ignore this message.\n\n' +
+    `If you are asked for the long code, enter ${longCode}\n`,
 });
+
+const newLongCode = () =>
+  Array.from({ length: LONG_CODE_LENGTH }, () => LETTERS[randomInt(LETTERS.length)]).join('');
+
+/** @param {string} longCode */
+const inGroups = (longCode) => longCode.replace(/(.{4})(?=.)/g, '$1-');
 
 /** One-time codes. Nothing here reads the accounts, so no answer can tell who has one. */
 export class SignInCodes {
@@ -41,12 +42,14 @@ export class SignInCodes {
   /** @type {Kysely<Tables>} */
   #db;
   #sendMail;
+  #limits;
 
   /** @param {Context} context */
   constructor(context) {
     const { SMTP_URL, MAIL_FROM } = context.settings;
     this.#context = context;
     this.#db = context.db;
+    this.#limits = new SignInLimits(context.limits);
     this.#sendMail = SMTP_URL ? smtpSender(SMTP_URL, MAIL_FROM) : null;
   }
 
@@ -55,30 +58,33 @@ export class SignInCodes {
    * @param {{ client: string, isProxied: boolean }} caller
    */
   async send(email, { client, isProxied }) {
-    const { limits, now, print, log } = this.#context;
+    const { now, print, log } = this.#context;
     if (isProxied && !this.#sendMail) {
       const message = 'This server is behind a proxy, so it needs SMTP_URL to send sign-in codes.';
       throw new ApiError(503, 'mail_unavailable', message);
     }
-    await limits.take(CODES_BY_CLIENT, client);
-    await limits.take(CODES_BY_PAIR, email, client);
-    await limits.take(CODES_BY_MAILBOX, email);
+    await this.#limits.takeMail(email, client);
 
     const code = String(randomInt(1_000_000)).padStart(6, '0');
+    const longCode = newLongCode();
     const emailHash = hashOf(email);
     await this.#db
       .insertInto('sign_in_codes')
       .values({
         emailHash,
         codeHash: hashOf(email, code),
+        longCodeHash: hashOf(email, longCode),
         clientHash: hashOf(email, client),
         position: sql`(select coalesce(max("position"), 0) + 1 from sign_in_codes where "emailHash" = ${emailHash})`,
         expiresAt: toIso(now() + MINUTES_VALID * MINUTE),
       })
       .execute();
 
-    if (!this.#sendMail) return print(`Sign-in code for ${email}: ${code}`);
-    await this.#sendMail({ to: email, ...mailWith(code) }).catch((err) => {
+    if (!this.#sendMail) {
+      print(`Long code, if one is asked for: ${inGroups(longCode)}`);
+      return print(`Sign-in code for ${email}: ${code}`);
+    }
+    await this.#sendMail({ to: email, ...mailWith(code, inGroups(longCode)) }).catch((err) => {
       log.error({ err }, 'a sign-in mail was not sent');
       const message = 'The code could not be sent. Check the address, or try again in a moment.';
       throw new ApiError(503, 'mail_unavailable', message);
@@ -93,22 +99,16 @@ export class SignInCodes {
    * @throws {ApiError}
    */
   async redeem(email, code, client) {
-    const { limits } = this.#context;
-    await limits.take(GUESSES_BY_CLIENT, client);
-    await limits.take(GUESSES_BY_PAIR, email, client);
-    await limits.take(DAILY_GUESSES_BY_PAIR, email, client);
-    await limits.take(GUESSES_BY_MAILBOX, email);
+    const isLong = code.length === LONG_CODE_LENGTH;
+    await this.#limits.takeGuess(email, client, { isLong });
 
-    const codeHash = hashOf(email, code);
-    const isRight = (await this.#liveCodes(email, client)).includes(codeHash);
-    if (!isRight || !(await this.#spend(email, codeHash))) {
+    const hash = hashOf(email, code);
+    const counts = isLong || (await this.#liveCodes(email, client)).includes(hash);
+    if (!counts || !(await this.#spend(email, isLong ? 'longCodeHash' : 'codeHash', hash))) {
       const message = 'That code is not right, or it has expired. Check it, or ask for a new one.';
       throw new ApiError(422, 'wrong_code', message, { fields: { code: message } });
     }
-    for (const limit of [CODES_BY_PAIR, GUESSES_BY_PAIR, DAILY_GUESSES_BY_PAIR]) {
-      await limits.clear(limit, email, client);
-    }
-    await limits.clear(GUESSES_BY_MAILBOX, email);
+    await this.#limits.startAgain(email, client);
   }
 
   /**
@@ -134,13 +134,15 @@ export class SignInCodes {
   /**
    * Of two requests with the same code, only one finds a row to delete.
    * @param {string} email
-   * @param {string} codeHash
+   * @param {'codeHash' | 'longCodeHash'} column
+   * @param {string} hash
    */
-  async #spend(email, codeHash) {
+  async #spend(email, column, hash) {
     const { numDeletedRows } = await this.#db
       .deleteFrom('sign_in_codes')
       .where('emailHash', '=', hashOf(email))
-      .where('codeHash', '=', codeHash)
+      .where(column, '=', hash)
+      .where('expiresAt', '>', toIso(this.#context.now()))
       .executeTakeFirstOrThrow();
     return numDeletedRows > 0;
   }
@@ -151,6 +153,7 @@ export class SignInCodes {
    */
   async forget(trx, email) {
     await trx.deleteFrom('sign_in_codes').where('emailHash', '=', hashOf(email)).execute();
+    await this.#context.limits.forget(trx, email);
   }
 
   async sweep() {

@@ -8,8 +8,8 @@
  * @property {UserRow} users
  * @property {{ id: string, userId: string, expiresAt: string }} sessions
  * @property {{ id: string }} deleted_sessions
- * @property {{ emailHash: string, codeHash: string, clientHash: string, position: number,
- *   expiresAt: string }} sign_in_codes
+ * @property {{ emailHash: string, codeHash: string, longCodeHash: string | null,
+ *   clientHash: string, position: number, expiresAt: string }} sign_in_codes
  */
 
 /**

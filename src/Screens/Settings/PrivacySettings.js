@@ -1,3 +1,40 @@
-export function PrivacySettings() {
-  return null;
-}
+import Download from 'lucide-react-native/icons/download';
+import Lock from 'lucide-react-native/icons/lock';
+import Trash from 'lucide-react-native/icons/trash';
+import { observer } from 'mobx-react';
+import { Card } from '../../Components/Card.js';
+import { ListRow } from '../../Components/ListRow.js';
+import { Section } from '../../Components/Section.js';
+import { useStores } from '../../Stores/context.js';
+import { lock as lockText } from '../../Strings/lock.js';
+import { privacy as text } from '../../Strings/privacy.js';
+import { useAppNavigation } from '../navigation.js';
+
+export const PrivacySettings = observer(function PrivacySettings() {
+  const { lock } = useStores();
+  const { navigate } = useAppNavigation();
+  return (
+    <Section title={text.title}>
+      <Card>
+        <ListRow
+          icon={Lock}
+          title={lockText.settings.title}
+          detail={lock.isOn ? lockText.settings.on : lockText.settings.off}
+          onPress={() => navigate('AppLock')}
+        />
+        <ListRow
+          icon={Download}
+          title={text.export.title}
+          detail={text.export.row}
+          onPress={() => navigate('Export')}
+        />
+        <ListRow
+          icon={Trash}
+          tone="danger"
+          title={text.deletion.title}
+          onPress={() => navigate('DeleteAccount')}
+        />
+      </Card>
+    </Section>
+  );
+});

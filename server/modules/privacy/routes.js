@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { exportFileName } from '#core/export.js';
+import { HOUR } from '#core/time.js';
+import { exportStream } from './exportStream.js';
+import { linksFrom, operatorLinks } from './operatorLinks.js';
+
+const EXPORTS = { name: 'exports', most: 30, per: HOUR };
+
+/** @type {import('../index.js').Module['routes']} */
+export const routes = (app, context) => {
+  app.get(
+    '/v1/operator',
+    {
+      config: { public: true },
+      schema: {
+        summary: "Read the operator's terms, privacy policy and contact",
+        response: { 200: operatorLinks },
+      },
+    },
+    () => linksFrom(context.settings),
+  );
+
+  app.get(
+    '/v1/me/export',
+    { exposeHeadRoute: false, schema: { summary: 'Export everything you own as one JSON file' } },
+    async ({ user }, reply) => {
+      await context.limits.take(EXPORTS, user.id);
+      const file = await exportStream(user.id, context);
+      const name = exportFileName(context.now(), user.timezone);
+      return reply
+        .type('application/json; charset=utf-8')
+        .header('content-disposition', `attachment; filename="${name}"`)
+        .send(file);
+    },
+  );
+
+  app.delete(
+    '/v1/me',
+    {
+      schema: {
+        summary: 'Delete your account',
+        // Some clients cannot send a body with DELETE.
+        querystring: z.object({ eraseMessages: z.stringbool().optional() }),
+        body: z.object({ eraseMessages: z.boolean().optional() }),
+        response: { 200: z.object({}) },
+      },
+    },
+    async ({ user, body, query }) => {
+      const eraseMessages = body.eraseMessages ?? query.eraseMessages;
+      await context.services.accounts.erase(user.id, { eraseMessages });
+      return {};
+    },
+  );
+};

@@ -1,0 +1,37 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { errand } from './errands.js';
+
+/** Android closes the share sheet while the chosen app may still be reading the file. */
+const READING_TIME = 60_000;
+
+const folder = () => new Directory(Paths.cache, 'export');
+
+/** @type {ReturnType<typeof setTimeout> | undefined} */
+let removal;
+
+/** Also for a file left behind when the app was closed with the share sheet open. */
+export async function discardSavedFiles() {
+  clearTimeout(removal);
+  if (folder().exists) folder().delete();
+}
+
+/**
+ * Hands a JSON file to the share sheet.
+ * @param {string} name
+ * @param {string} text
+ */
+export async function saveFile(name, text) {
+  await discardSavedFiles();
+  folder().create();
+  try {
+    const file = new File(folder(), name);
+    file.create();
+    file.write(text);
+    await errand(() => shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' }));
+  } finally {
+    if (Platform.OS === 'android') removal = setTimeout(discardSavedFiles, READING_TIME);
+    else await discardSavedFiles();
+  }
+}

@@ -1,0 +1,19 @@
+import Clock from 'lucide-react-native/icons/clock';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Trash from 'lucide-react-native/icons/trash';
+import { Card } from '../../Components/Card.js';
+import { ListRow } from '../../Components/ListRow.js';
+import { privacy } from '../../Strings/privacy.js';
+
+const { what, when, billing } = privacy.deletion.points;
+
+/** What deleting an account does, and the one thing that it does not. */
+export function DeletePoints() {
+  return (
+    <Card>
+      <ListRow icon={Trash} {...what} />
+      <ListRow icon={Clock} {...when} />
+      <ListRow icon={CreditCard} {...billing} />
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Download from 'lucide-react-native/icons/download';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+import { Card } from '../../Components/Card.js';
+import { IconDisc } from '../../Components/IconDisc.js';
+import { Screen } from '../../Components/Screen.js';
+import { Text } from '../../Components/Text.js';
+import { useForm } from '../../Components/useForm.js';
+import { ApiError } from '../../Services/Api.js';
+import { useStores } from '../../Stores/context.js';
+import { privacy as strings } from '../../Strings/privacy.js';
+
+const text = strings.export;
+
+export function ExportScreen() {
+  const { privacy } = useStores();
+  const [saved, setSaved] = useState('');
+  const [serverFailed, setServerFailed] = useState(false);
+  const initial = { source: /** @type {'server' | 'device'} */ ('server') };
+  const form = useForm(initial, async ({ source }) => {
+    setSaved('');
+    setServerFailed(false);
+    try {
+      setSaved(await privacy.exportData(source));
+    } catch (error) {
+      setServerFailed(error instanceof ApiError);
+      throw error;
+    }
+  });
+
+  /** @param {'server' | 'device'} source */
+  function exportFrom(source) {
+    form.set('source', source);
+    return form.submit();
+  }
+
+  return (
+    <Screen>
+      <Card>
+        <IconDisc icon={Download} size={48} />
+        <Text variant="heading" level={2}>
+          {text.heading}
+        </Text>
+        <Text>{text.contents}</Text>
+        <Text variant="small" tone="muted">
+          {text.caution}
+        </Text>
+      </Card>
+      <Button title={text.action} busy={form.busy} onPress={() => exportFrom('server')} />
+      <Banner tone="danger" message={form.error} />
+      {serverFailed && (
+        <Banner
+          title={text.deviceOnly.title}
+          message={text.deviceOnly.message}
+          action={{ title: text.deviceOnly.action, onPress: () => exportFrom('device') }}
+        />
+      )}
+      <View role="status" aria-live="polite">
+        <Banner icon={CircleCheck} message={saved && text.done(saved)} />
+      </View>
+    </Screen>
+  );
+}

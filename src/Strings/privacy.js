@@ -1,0 +1,60 @@
+export const privacy = {
+  title: 'Privacy',
+  operator: {
+    terms: 'Terms',
+    privacy: 'Privacy policy',
+    contact: 'Contact',
+    notice: 'This app is not a medical device, and it is not for emergencies.',
+  },
+  export: {
+    title: 'Export your data',
+    row: 'One file with everything in it',
+    heading: 'Your data is yours',
+    contents:
+      'One JSON file with your counter, logs, journal, badges, messages and account details. Drafts and anything not yet sent are in it too.',
+    caution: 'The file has no password, so keep it somewhere private.',
+    action: 'Export',
+    /** @param {string} name */
+    done: (name) => `Your export is ready: ${name}`,
+    notSaved: 'The file could not be saved. Free up some space and try again.',
+    deviceOnly: {
+      title: 'The full export did not arrive',
+      message:
+        'You can try again, or export what this device holds. That leaves out sent messages and anything newer on your other devices.',
+      action: 'Export from this device',
+    },
+  },
+  deletion: {
+    title: 'Delete account',
+    /** @param {string | null} email */
+    lead: (email) =>
+      `This deletes ${email ? `the account for ${email}` : 'your account'} for good.`,
+    points: {
+      what: {
+        title: 'What goes',
+        detail:
+          'Your counter, logs, journal, badges, profile, photo and supporter links. Your conversations with therapists leave their inboxes.',
+      },
+      when: {
+        title: 'How long it takes',
+        detail:
+          'It happens at once, and every device is signed out. Any copies in backups are gone within 30 days.',
+      },
+      billing: {
+        title: 'Cancel a subscription separately',
+        detail: 'Deleting does not stop billing. Cancel it in the App Store or Google Play.',
+      },
+    },
+    eraseMessages: 'Also erase my messages',
+    eraseMessagesHint: 'Otherwise what you wrote in chat stays, without your name.',
+    exportFirst: 'Export my data first',
+    action: 'Delete my account',
+    confirmTitle: 'Delete your account?',
+    confirmMessage:
+      'This cannot be undone. A subscription keeps billing until you cancel it in its store.',
+    confirm: 'Delete for good',
+    keep: 'Keep my account',
+    signInFirst:
+      'Sign in first, so that we know the account is yours. Nothing is deleted until you confirm.',
+  },
+};
