@@ -60,7 +60,10 @@ test("Apple's nonce must match, and its code must be unused and the same person'
   const { vendor, send, signIn } = await setUp(t, 'apple');
   assertRefused(await send({ ...(await vendor.proof()), nonce: 'another' }), 'wrong nonce');
   assertRefused(await signIn({ nonce: undefined }), 'no nonce');
-  assertRefused(await send({ ...(await vendor.proof({ nonce: 'raw' })), nonce: 'raw' }), 'unhashed');
+  assertRefused(
+    await send({ ...(await vendor.proof({ nonce: 'raw' })), nonce: 'raw' }),
+    'unhashed',
+  );
   const { authorizationCode } = await vendor.proof();
   assertRefused(await send({ ...(await vendor.proof()), authorizationCode }), "another's code");
   const proof = await vendor.proof();

@@ -34,7 +34,9 @@ onEachDatabase(({ startServer }) => {
       }
     }
     const tokens = async () =>
-      (await server.db.selectFrom('device_tokens').select('token').execute()).map(({ token }) => token);
+      (await server.db.selectFrom('device_tokens').select('token').execute()).map(
+        ({ token }) => token,
+      );
     return { server, fcm, person, runAt, tokens };
   }
 
@@ -114,13 +116,18 @@ onEachDatabase(({ startServer }) => {
     assert.deepEqual(await tokens(), []);
 
     await person({ email: 'ann@example.com' });
-    await (await person({ email: 'ann@example.com' })).post('/v1/auth/sign-out', { everywhere: true });
+    await (
+      await person({ email: 'ann@example.com' })
+    ).post('/v1/auth/sign-out', { everywhere: true });
     await (await person()).delete('/v1/device-token');
     await server.services.accounts.erase((await person()).user.id);
     assert.deepEqual(await tokens(), []);
 
     const idle = await person();
-    assert.equal((await idle.put('/v1/device-token', { token: 'a b', platform: 'ios' })).status, 422);
+    assert.equal(
+      (await idle.put('/v1/device-token', { token: 'a b', platform: 'ios' })).status,
+      422,
+    );
     await runAt('05-01T20:00');
     assert.deepEqual(idle.reminded(), []);
   });
@@ -192,7 +199,10 @@ onEachDatabase(({ startServer }) => {
     assert.deepEqual(reminder.data, { kind: 'reminder' });
     assert.equal(reminder.android.ttl, `${HOUR / 1000}s`);
     assert.deepEqual(alert.data, { kind: 'message', roomId });
-    assert.deepEqual(alert.notification, { title: 'New message', body: 'Open the app to read it.' });
+    assert.deepEqual(alert.notification, {
+      title: 'New message',
+      body: 'Open the app to read it.',
+    });
     for (const push of [reminder, alert]) {
       assert.equal(push.android.notification.channel_id, 'general');
       assert.equal(push.apns.headers['apns-push-type'], 'alert');

@@ -15,7 +15,13 @@ onEachDatabase(({ startServer }) => {
     assert.equal((await recheck(ann, { premium: true, storeActive: true })).premium, false);
 
     const told = socket.next('entitlementChanged');
-    const { stdout } = await server.admin('premium', 'grant', ' Ann@Example.com', '--until', '31/3/2090');
+    const { stdout } = await server.admin(
+      'premium',
+      'grant',
+      ' Ann@Example.com',
+      '--until',
+      '31/3/2090',
+    );
     assert.match(stdout, /has premium through 31 March 2090, 23:59 \(Asia\/Tokyo\)/);
     await told;
     assert.deepEqual(await recheck(ann), {
@@ -38,7 +44,13 @@ onEachDatabase(({ startServer }) => {
     server.clock.advance(DAY);
     assert.equal((await recheck(other)).premium, false);
 
-    const refused = await server.admin('premium', 'grant', 'ann@example.com', '--until', '3/4/2090');
+    const refused = await server.admin(
+      'premium',
+      'grant',
+      'ann@example.com',
+      '--until',
+      '3/4/2090',
+    );
     assert.equal(refused.code, 1);
     assert.match(refused.stderr, /could mean 3 April 2090 or 4 March 2090/);
     assert.equal((await recheck(ann)).manualGrantUntil, '2090-03-31T15:00:00.000Z');
