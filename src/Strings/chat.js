@@ -10,7 +10,7 @@ export const chat = {
   pseudonym: (/** @type {string} */ name) => `In the rooms, people know you as ${name}.`,
   formerMember: 'Former member',
   yourTherapist: 'Your therapist',
-  asTherapist: (/** @type {string} */ name) => `${name} · Verified therapist`,
+  therapistMark: 'Verified therapist',
   hasUnsent: 'Not sent',
   you: 'You',
   preview: (/** @type {string} */ body) => `You: ${body}`,
@@ -64,7 +64,7 @@ export const chat = {
     reason: 'What is wrong with it?',
     reasons: [
       'Unkind or abusive',
-      'Offers or encourages alcohol or drugs',
+      'Promotes alcohol or drugs',
       'Dangerous advice',
       'Shares private details',
       'Spam or a scam',

@@ -26,15 +26,22 @@ import { UnsentMessage } from './UnsentMessage.js';
 function Byline({ message: { senderName, fromTherapist }, own, time }) {
   const name = own ? text.you : (senderName ?? text.formerMember);
   return (
-    <Row gap={space.xs} wrap>
-      {fromTherapist && <Icon icon={BadgeCheck} size={14} />}
-      <Text variant="caption" tone={fromTherapist ? 'primary' : 'muted'} bold>
-        {fromTherapist ? text.asTherapist(name) : name}
-      </Text>
+    <>
       <Text variant="caption" tone="muted">
-        {time}
+        <Text variant="caption" tone={fromTherapist ? 'primary' : 'muted'} bold>
+          {name}
+        </Text>
+        {` · ${time}`}
       </Text>
-    </Row>
+      {fromTherapist && (
+        <Row gap={space.xs}>
+          <Icon icon={BadgeCheck} size={14} />
+          <Text variant="caption" tone="primary">
+            {text.therapistMark}
+          </Text>
+        </Row>
+      )}
+    </>
   );
 }
 
@@ -88,7 +95,7 @@ export const MessageRow = observer(
         )}
         {kind && !own && <WorriedLink kind={kind} />}
         {showsHelp && (
-          <View style={styles.apart}>
+          <View style={styles.help}>
             <CrisisNotice kind={kind} />
           </View>
         )}
@@ -100,5 +107,6 @@ export const MessageRow = observer(
 const styles = StyleSheet.create({
   apart: { paddingTop: space.md },
   close: { paddingTop: space.xs },
+  help: { paddingTop: space.md, paddingBottom: space.sm },
   day: { paddingBottom: space.md },
 });
