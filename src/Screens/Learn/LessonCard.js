@@ -2,25 +2,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../Components/Card.js';
-import { Icon } from '../../Components/Icon.js';
-import { Row } from '../../Components/Row.js';
+import { Mark } from '../../Components/Mark.js';
 import { Stack } from '../../Components/Stack.js';
 import { Text } from '../../Components/Text.js';
 import { learn } from '../../Strings/learn.js';
 import { scaled, space } from '../../Theme/index.js';
 import { LessonPicture } from './LessonPicture.js';
-
-/** @param {{ icon: import('../../Components/Icon.js').Glyph, title: string }} props */
-function Mark({ icon, title }) {
-  return (
-    <Row gap={space.xs}>
-      <Icon icon={icon} size={16} />
-      <Text variant="small" tone="primary" bold>
-        {title}
-      </Text>
-    </Row>
-  );
-}
 
 /**
  * @param {{
@@ -53,8 +40,8 @@ export function LessonCard({ lesson, next, locked, completed, onPress }) {
         <Text variant="small" tone="muted">
           {learn.about(lesson)}
         </Text>
-        {locked && <Mark icon={Lock} title={learn.premium} />}
-        {completed && <Mark icon={CircleCheck} title={learn.completed} />}
+        {locked && <Mark icon={Lock} label={learn.premium} />}
+        {completed && <Mark icon={CircleCheck} label={learn.completed} />}
       </Stack>
     </Card>
   );
