@@ -89,7 +89,7 @@ export function EmotionWheel({ emotions, value, onChange, lead, placeholder, ...
               {chosen < 0 ? placeholder : lead}
             </Text>
             {chosen >= 0 && (
-              <Text variant="heading" {...FITTED} style={sized(0.074)}>
+              <Text variant="heading" {...FITTED} style={sized(0.068)}>
                 {emotions[chosen].label}
               </Text>
             )}

@@ -60,7 +60,7 @@ export const cravings = {
       `They appear with three cravings${days ? ` in the ${period(days)}` : ''}.`,
     range: 'Period',
     /** @param {number | null} days */
-    rangeName: (days) => (days === null ? 'All time' : `${days} days`),
+    rangeName: (days) => (days === null ? 'All' : `${days} days`),
     /** @param {string} name */
     lockedRange: (name) => `${name}, with Premium`,
     count,
