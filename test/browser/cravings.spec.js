@@ -122,7 +122,10 @@ test('a craving marked used offers a reset and help, and forces neither', async 
 
 test('patterns beyond 30 days need premium', async ({ signUp, openApp, server }) => {
   const person = await signUp();
-  await person.push('craving', [1, 2, 3, 45, 400].map((days) => craving(days)));
+  await person.push(
+    'craving',
+    [1, 2, 3, 45, 400].map((days) => craving(days)),
+  );
   const page = await openApp(person, { path: '/cravings/patterns' });
   await page.getByRole('radio', { name: '90 days, with Premium' }).click();
   await expect(page.getByRole('heading', { name: 'Premium', exact: true })).toBeVisible();

@@ -1,5 +1,13 @@
 import { daysAgo, expect, expectAccessible, signInOnScreen, test } from '../support/browser.js';
-import { bodies, button, entryField, row, setStorageFull, stopTimers, writeEntry } from '../support/logs.js';
+import {
+  bodies,
+  button,
+  entryField,
+  row,
+  setStorageFull,
+  stopTimers,
+  writeEntry,
+} from '../support/logs.js';
 
 const ENTRY = {
   title: 'Café with Zoë',
@@ -122,7 +130,10 @@ test('field fault 15: three offline entries survive a 401 and sync after signing
   const { token } = await (await signedIn).json();
   const onServer = async () => {
     const headers = { authorization: `Bearer ${token}` };
-    const answer = await page.request.post('/v1/sync', { headers, data: { cursor: null, changes: [] } });
+    const answer = await page.request.post('/v1/sync', {
+      headers,
+      data: { cursor: null, changes: [] },
+    });
     return (await answer.json()).changes.flatMap(({ record }) => record.body ?? []).sort();
   };
   await expect.poll(onServer).toEqual(['First', 'Second', 'Third']);
@@ -173,7 +184,9 @@ test('field fault 23: 5,000 entries open and scroll with only a few screens draw
     .poll(
       async () => {
         await page.mouse.wheel(0, 1000);
-        const drawn = await row(page, /Entry \d/).last().innerText();
+        const drawn = await row(page, /Entry \d/)
+          .last()
+          .innerText();
         return Number(/\d+/.exec(drawn));
       },
       { intervals: [50], timeout: 45_000 },

@@ -16,7 +16,7 @@ async function coloursRound(wheel) {
   return Array.from({ length: 360 }, (_, degree) => {
     const angle = (degree * Math.PI) / 180;
     const [x, y] = [Math.sin(angle), -Math.cos(angle)].map((part) =>
-      Math.round(centre + part * (centre - 10)),
+      Math.round(centre + part * (centre - 11)),
     );
     const at = (y * info.width + x) * 3;
     return data.toString('hex', at, at + 3);
@@ -58,7 +58,7 @@ test('acceptance check 6: a mood logged offline appears on a second device', asy
   await openTab(phone, 'Mood');
   await logMood(phone, 'Proud', 'Said no at lunch');
   await expect(row(phone, 'Said no at lunch')).toBeVisible();
-  await expect(phone.getByText('1 change saved here')).toBeVisible();
+  await expect(row(phone, 'saved here, not sent yet')).toBeVisible();
   expect(await person.records('mood')).toEqual([]);
 
   await phone.context().setOffline(false);
@@ -125,7 +125,11 @@ test('moods are charted, set beside cravings, edited and deleted', async ({ sign
   const times = Array.from({ length: 25 }, (_, day) => daysAgo(day + 1));
   await person.push(
     'mood',
-    times.map((loggedAt, day) => ({ loggedAt, emotionId: day < 6 ? 'lonely' : 'calm', intensity: 4 })),
+    times.map((loggedAt, day) => ({
+      loggedAt,
+      emotionId: day < 6 ? 'lonely' : 'calm',
+      intensity: 4,
+    })),
   );
   await person.push(
     'craving',
