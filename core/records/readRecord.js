@@ -4,6 +4,7 @@ import { validate, ValidationError } from '../validation.js';
 import { naturalId } from './ids.js';
 import { DECLARATIONS, RECORD_TYPES, tombstone } from './types.js';
 
+/** @import { z } from 'zod' */
 /** @import { RecordType, SyncedRecord } from './types.js' */
 
 /**
@@ -21,16 +22,23 @@ export function isRecordType(type) {
  * @param {unknown} input
  * @param {{ userId: string, timezone: string, now: number }} owner `timezone` stands in for a
  *   record that names none.
+ * @param {z.ZodType} [schema] The type's own schema, which the server passes compiled.
  * @returns {SyncedRecord}
  * @throws {ValidationError}
  */
-export function readRecord(type, input, { userId, timezone, now }) {
+export function readRecord(
+  type,
+  input,
+  { userId, timezone, now },
+  schema = DECLARATIONS[type].schema,
+) {
   if (typeof input !== 'object' || input === null || Array.isArray(input)) {
     throw new ValidationError({ record: messages.notARecord });
   }
-  const { schema, startField } = DECLARATIONS[type];
+  const { startField } = DECLARATIONS[type];
   /** @type {{ userId: string } & Record<string, unknown>} */
-  const given = { ...input, userId };
+  const given = { userId, ...input };
+  given.userId = userId;
   if (given.deletedAt) return validate(tombstone, given);
 
   const requiredId = naturalId(type, given);

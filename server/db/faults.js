@@ -10,6 +10,13 @@ const POSTGRES_DISCONNECTED =
 const codeOf = (error) => (error instanceof Error && 'code' in error ? String(error.code) : '');
 
 /**
+ * A prepared statement whose table has since gained or lost a column.
+ * @param {unknown} error
+ */
+export const isStalePlan = (error) =>
+  codeOf(error) === '0A000' && Object(error).routine === 'RevalidateCachedQuery';
+
+/**
  * Whether the same request may well succeed later.
  * @param {unknown} error
  */
@@ -17,7 +24,8 @@ export function isOutage(error) {
   const code = codeOf(error);
   return (
     [NETWORK, SQLITE_UNAVAILABLE, POSTGRES_UNAVAILABLE].some((codes) => codes.test(code)) ||
-    (error instanceof Error && POSTGRES_DISCONNECTED.test(error.message))
+    (error instanceof Error && POSTGRES_DISCONNECTED.test(error.message)) ||
+    isStalePlan(error)
   );
 }
 

@@ -1,5 +1,17 @@
+import { sql } from 'kysely';
+
+/**
+ * PostgreSQL checks a foreign key row by row, which was a quarter of a large push. Every writer of
+ * records holds the owner's counter, so the counter's own key does the checking and this the rest.
+ */
+const RECORDS_GO_WITH_COUNTER = sql`
+  create function delete_records() returns trigger language plpgsql as $$
+    begin delete from records where "userId" = old."userId"; return null; end $$;
+  create trigger delete_records after delete on sync_counters
+    for each row execute function delete_records()`;
+
 /** @type {import('../migrate.js').Migration} */
-export async function up(db, { key, required, owner }) {
+export async function up(db, { engine, key, required, owner }) {
   await db.schema
     .createTable('sync_counters')
     .addColumn('userId', key, (column) => owner(column).primaryKey())
@@ -9,7 +21,7 @@ export async function up(db, { key, required, owner }) {
   // The JSON comes last so that SQLite reads the other columns without walking through it.
   await db.schema
     .createTable('records')
-    .addColumn('userId', key, owner)
+    .addColumn('userId', key, engine === 'postgres' ? required : owner)
     .addColumn('type', key, required)
     .addColumn('id', key, required)
     .addColumn('seq', 'bigint', required)
@@ -20,4 +32,5 @@ export async function up(db, { key, required, owner }) {
     .addPrimaryKeyConstraint('records_key', ['userId', 'type', 'id'])
     .execute();
   await db.schema.createIndex('records_by_seq').on('records').columns(['userId', 'seq']).execute();
+  if (engine === 'postgres') await RECORDS_GO_WITH_COUNTER.execute(db);
 }

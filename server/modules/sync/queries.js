@@ -72,30 +72,54 @@ export async function readRows({ db, rowsOf }, keys) {
 }
 
 /**
+ * @param {Store['rowsOf']} rowsOf
+ * @param {Row[]} rows
+ */
+const insertOf = (rowsOf, rows) => sql`
+  insert into records ("userId", type, id, seq, size, "listedAt", edits, json)
+  select * from ${rowsOf(ROW, rows)} as written`;
+
+/**
+ * For rows known to be new, which is a quarter faster than allowing for a conflict.
  * @param {Store} store
  * @param {Row[]} rows
  */
-export async function writeRows({ db, rowsOf }, rows) {
+export async function addRows({ db, rowsOf }, rows) {
+  await insertOf(rowsOf, rows).execute(db);
+}
+
+/**
+ * @param {Store} store
+ * @param {Row[]} rows
+ */
+export async function putRows({ db, rowsOf }, rows) {
   // Without a where clause SQLite would read "on conflict" as the start of a join.
   await sql`
-    insert into records ("userId", type, id, seq, size, "listedAt", edits, json)
-    select * from ${rowsOf(ROW, rows)} as written where true
+    ${insertOf(rowsOf, rows)} where true
     on conflict ("userId", type, id) do update set seq = excluded.seq, size = excluded.size,
       "listedAt" = excluded."listedAt", edits = excluded.edits, json = excluded.json`.execute(db);
 }
 
 /**
- * The `seq` at which the page after a position ends.
+ * The `seq` at which the page after a position ends. The costly running total is only worked out
+ * when a full page would be too large.
  * @param {string} userId
  * @param {number} after
  */
-const endOfPage = (userId, after) => sql`
-  select max(seq) as seq from (
-    select seq, sum(size) over (order by seq rows unbounded preceding) - size as earlier from (
-      select seq, size from records where "userId" = ${userId} and seq > ${after}
-      order by seq limit ${sql.lit(PAGE.records)}
-    ) as upcoming
-  ) as measured where earlier < ${sql.lit(PAGE.bytes)}`;
+function endOfPage(userId, after) {
+  const upcoming = sql`(
+    select seq, size from records where "userId" = ${userId} and seq > ${after}
+    order by seq limit ${PAGE.records}
+  ) as upcoming`;
+  const bytes = sql.lit(PAGE.bytes);
+  return sql`
+    select case when sum(size) <= ${bytes} then max(seq) else (
+      select max(seq) from (
+        select seq, sum(size) over (order by seq rows unbounded preceding) - size as earlier
+        from ${upcoming}
+      ) as measured where earlier < ${bytes}
+    ) end as seq from ${upcoming}`;
+}
 
 /**
  * One page of changes as comma-separated JSON, with the counter as it stood at that moment.
@@ -111,9 +135,11 @@ export async function readChanges(db, userId, after) {
       coalesce((select counter from sync_counters where "userId" = ${userId}), 0) as counter,
       coalesce((select seq from page), ${after}) as last,
       coalesce((
-        select string_agg('{"type":"' || type || '","record":' || json || '}', ',' order by seq)
-        from records
-        where "userId" = ${userId} and seq > ${after} and seq <= (select seq from page)
+        select string_agg('{"type":"' || type || '","record":' || json || '}', ',') from (
+          select type, json from records
+          where "userId" = ${userId} and seq > ${after} and seq <= (select seq from page)
+          order by seq limit ${PAGE.records}
+        ) as changed
       ), '') as changes`;
   return (await query.execute(db)).rows[0];
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import * as field from '#core/fields.js';
 import { messages } from '#core/messages.js';
 import { readRecord } from '#core/records/readRecord.js';
-import { RECORD_TYPES } from '#core/records/types.js';
+import { DECLARATIONS, RECORD_TYPES } from '#core/records/types.js';
 import { EDITS_REMEMBERED } from '#core/sync/protocol.js';
 import { validate, ValidationError } from '#core/validation.js';
 
@@ -18,6 +18,12 @@ export const change = z.object(
   messages.notARecord,
 );
 
+// Compiling halves the cost of a check. The app cannot do it, since its page forbids eval.
+const compiledChange = z.compile(change);
+const compiledRecords = new Map(
+  RECORD_TYPES.map((type) => [type, z.compile(DECLARATIONS[type].schema)]),
+);
+
 /**
  * One pushed change, or the result that refuses it and leaves the others alone.
  * @param {unknown} input
@@ -26,8 +32,9 @@ export const change = z.object(
  */
 export function readChange(input, owner) {
   try {
-    const { type, record, baseUpdatedAt, replaces } = validate(change, input);
-    return { type, record: readRecord(type, record, owner), baseUpdatedAt, replaces };
+    const { type, record, baseUpdatedAt, replaces } = validate(compiledChange, input);
+    const read = readRecord(type, record, owner, compiledRecords.get(type));
+    return { type, record: read, baseUpdatedAt, replaces };
   } catch (error) {
     if (!(error instanceof ValidationError)) throw error;
     const id = Object(input).record?.id;

@@ -1,6 +1,6 @@
 import { timeOf } from '#core/records/types.js';
 import { settle } from '#core/sync/settle.js';
-import { addToCounters, readRows, writeRows } from './queries.js';
+import { addRows, addToCounters, putRows, readRows } from './queries.js';
 
 /** @import { RecordType, SyncedRecord } from '#core/records/types.js' */
 /** @import { Change } from '#core/sync/protocol.js' */
@@ -27,7 +27,8 @@ class Draft {
   /** @type {Map<string, Row>} */
   #rows = new Map();
   /** @type {Map<string, Row>} */
-  unsaved = new Map();
+  #unsaved = new Map();
+  #foundAny = false;
   /** @type {Map<string, Written>} */
   written = new Map();
   /** @type {Map<string, number>} */
@@ -41,7 +42,15 @@ class Draft {
 
   /** @param {Key[]} keys */
   async load(keys) {
-    for (const row of await readRows(this.#store, keys)) this.#rows.set(nameOf(row), row);
+    for (const row of await readRows(this.#store, keys)) {
+      this.#rows.set(nameOf(row), row);
+      this.#foundAny = true;
+    }
+  }
+
+  async save() {
+    if (this.#unsaved.size === 0) return;
+    await (this.#foundAny ? putRows : addRows)(this.#store, [...this.#unsaved.values()]);
   }
 
   /**
@@ -109,7 +118,7 @@ class Draft {
   #keep(row) {
     const name = nameOf(row);
     this.#rows.set(name, row);
-    this.unsaved.set(name, row);
+    this.#unsaved.set(name, row);
     return name;
   }
 }
@@ -154,7 +163,7 @@ export function writeGroup(context, pushes) {
       }))
       .filter(({ amount }) => amount !== 0);
     if (corrections.length > 0) await addToCounters(store, corrections);
-    if (draft.unsaved.size > 0) await writeRows(store, [...draft.unsaved.values()]);
+    await draft.save();
     if (draft.written.size > 0) {
       const written = [...draft.written.values()];
       for (const module of context.modules) await module.recordsWritten?.(trx, written, context);
