@@ -2,6 +2,7 @@ import { Server } from 'socket.io';
 import { validate } from '#core/validation.js';
 import { notFound, toApiError } from '../errors.js';
 import { SESSIONS_ENDED } from '../modules/accounts/index.js';
+import { mergeWrites } from './mergeWrites.js';
 import { postgresAdapter } from './postgresAdapter.js';
 import { NOTICE, userRoom } from './rooms.js';
 
@@ -42,6 +43,7 @@ export class Realtime {
       maxHttpBufferSize: LARGEST_PACKET,
       adapter: this.#cluster?.adapter,
     });
+    this.io.engine.on('connection', mergeWrites);
     this.io.use((socket, next) => {
       this.#authenticate(socket).then(
         () => next(),

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import { DAY, toIso } from '#core/time.js';
 import { currentEpoch } from '../../db/epoch.js';
+import { groupCommit } from '../../db/groupCommit.js';
 import { ApiError } from '../../errors.js';
 import { hashOf } from '../../hash.js';
 import { toUser } from './tables.js';
@@ -36,11 +36,11 @@ export class Sessions {
   /** @type {Kysely<Tables>} */
   #db;
   /**
-   * Nothing is cached, so a sign-out holds at once on every node. Look-ups made together share
-   * one query instead.
-   * @type {DataLoader<string, SessionRow | undefined>}
+   * Nothing is cached, so a sign-out holds at once on every node. Look-ups that arrive together,
+   * or while one is under way, share the next query instead.
+   * @type {(id: string) => Promise<SessionRow | undefined>}
    */
-  #rows = new DataLoader((ids) => this.#read(ids), { cache: false, batchScheduleFn: setImmediate });
+  #find = groupCommit((/** @type {string[]} */ ids) => this.#read(ids));
 
   /** @param {Context} context */
   constructor(context) {
@@ -82,7 +82,7 @@ export class Sessions {
     if (!parts) throw sessionEnded('unauthorized');
     const id = hashOf(parts[0]);
     const epoch = parts[1];
-    const row = await this.#rows.load(id);
+    const row = await this.#find(id);
     if (!row) throw sessionEnded(await this.#whyGone(id, epoch));
 
     const now = this.#context.now();
