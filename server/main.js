@@ -16,6 +16,14 @@ program
     await serve(process.env);
   });
 
+program
+  .command('demo')
+  .description('run the server on a throwaway database of sample data')
+  .action(async () => {
+    const { demo } = await import('./demo/index.js');
+    await demo(process.env);
+  });
+
 adminCommand(program);
 
 try {
