@@ -33,7 +33,7 @@ export const lock = {
       '“Get help” always works without it. Anyone who can read your e-mail can still sign in as you.',
     current: 'Current PIN',
     next: 'New PIN',
-    nextHint: '4 to 12 digits, and not the ones that unlock this device.',
+    nextHint: '4 to 12 digits. Choose one that nobody close to you knows.',
     repeat: 'New PIN again',
     turnOn: 'Turn on the lock',
     change: 'Change PIN',

@@ -1,6 +1,9 @@
-/** @type {typeof import('./concealed.js').concealed} */
+/**
+ * Not `visibility`, which the navigator's screens set for themselves.
+ * @type {typeof import('./concealed.js').concealed}
+ */
 export const concealed = {
   'aria-hidden': true,
   inert: true,
-  style: { flex: 1, opacity: 0, visibility: 'hidden' },
+  style: { flex: 1, opacity: 0, contentVisibility: 'hidden' },
 };

@@ -4,13 +4,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import { Card } from '../../Components/Card.js';
 import { ListRow } from '../../Components/ListRow.js';
 import { privacy } from '../../Strings/privacy.js';
+import { space } from '../../Theme/index.js';
 
 const { what, when, billing } = privacy.deletion.points;
 
 /** What deleting an account does, and the one thing that it does not. */
 export function DeletePoints() {
   return (
-    <Card>
+    <Card style={{ gap: space.lg }}>
       <ListRow icon={Trash} {...what} />
       <ListRow icon={Clock} {...when} />
       <ListRow icon={CreditCard} {...billing} />
