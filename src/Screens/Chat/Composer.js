@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MESSAGE_LIMIT, messageBody, tidyMessage } from '#core/chat.js';
 import { Banner } from '../../Components/Banner.js';
-import { sendOnEnter } from '../../Components/controls/sendOnEnter';
+import { sendOnEnter } from '../../Components/controls/messageKeys';
 import { IconButton } from '../../Components/IconButton.js';
 import { Row } from '../../Components/Row.js';
 import { Text } from '../../Components/Text.js';

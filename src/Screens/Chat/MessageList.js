@@ -1,8 +1,9 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { observer } from 'mobx-react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { DAY, toIso } from '#core/time.js';
 import { Button } from '../../Components/Button.js';
+import { invertedScrollKeys } from '../../Components/controls/messageKeys';
 import { EmptyState } from '../../Components/EmptyState.js';
 import { Unloaded } from '../../Components/Unloaded.js';
 import { useStores } from '../../Stores/context.js';
@@ -65,6 +66,7 @@ export const MessageList = observer(
       <FlatList
         ref={listRef}
         inverted
+        {...invertedScrollKeys}
         role="log"
         aria-label={text.messages}
         tabIndex={0}
@@ -76,14 +78,12 @@ export const MessageList = observer(
         ListHeaderComponentStyle={styles.newest}
         ListFooterComponent={
           room.hasOlder ? (
-            <View>
-              <Button
-                kind="quiet"
-                title={text.older}
-                busy={room.loadingOlder}
-                onPress={room.loadOlder}
-              />
-            </View>
+            <Button
+              kind="quiet"
+              title={text.older}
+              busy={room.loadingOlder}
+              onPress={room.loadOlder}
+            />
           ) : null
         }
         onEndReached={() => void room.loadOlder()}
