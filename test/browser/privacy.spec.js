@@ -112,14 +112,22 @@ test('a deletion that cannot reach the server says so and keeps the account', as
   await expect(page.getByText('Free from alcohol')).toBeVisible();
 });
 
-test('after too many wrong codes, the long one signs in', async ({ server, signUp, openApp }) => {
+test('after a stranger has used up the guesses and the mails, the long code signs in', async ({
+  server,
+  signUp,
+  openApp,
+}) => {
   const person = await signUp();
   for (let tries = 0; tries < 10; tries++) {
     const guess = person.call('POST', '/v1/auth/verify', { email: person.email, code: '000000' });
     await expect(guess).rejects.toThrow(/wrong_code/);
   }
+  for (let mails = 0; mails < 11; mails++) {
+    await person.call('POST', '/v1/auth/code', { email: person.email });
+  }
   const page = await openApp(null);
   await signInOnScreen(page, server, person.email);
+  await expect(page.getByText('we did not send another')).toBeVisible();
   const field = page.getByLabel('Code', { exact: true });
   await expect(field).toHaveAccessibleDescription(/Enter the long code/);
   await expect(field).toHaveAttribute('inputmode', 'text');
