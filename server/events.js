@@ -69,6 +69,16 @@ export class EventBus {
       .execute();
   }
 
+  /**
+   * Numbers later events from the clock. A node that outlived its database waits for a number above
+   * the last it saw, and a new database would otherwise start again from 1.
+   * @param {Kysely<Tables>} trx
+   */
+  async skipAhead(trx) {
+    const seq = this.#now();
+    await trx.updateTable('event_counter').set({ seq }).where('seq', '<', seq).execute();
+  }
+
   /** Delivers events from now on. Returns the function that stops it. */
   async listen() {
     let { seq } = await this.#db.selectFrom('event_counter').selectAll().executeTakeFirstOrThrow();
