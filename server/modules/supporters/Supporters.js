@@ -131,7 +131,7 @@ export class Supporters {
   }
 
   /**
-   * An owner who is suspended, or has another role, cannot reach Remove, so nothing is shared.
+   * An owner who is suspended, or has chosen another role, cannot reach Remove, so nothing is shared.
    * @param {string} supporterId
    */
   #followed(supporterId) {
@@ -141,7 +141,7 @@ export class Supporters {
       .select('sharedName')
       .where('supporterId', '=', supporterId)
       .where('status', '=', 'active')
-      .where('role', '=', 'recovery')
+      .where((eb) => eb('role', '=', 'recovery').or('role', 'is', null))
       .where('suspendedAt', 'is', null)
       .orderBy('redeemedAt');
   }

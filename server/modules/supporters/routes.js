@@ -41,8 +41,10 @@ export const routes = (app, { services: { supporters } }) => {
       },
     },
     ({ user, body }) => {
-      if (user.role !== 'recovery') {
-        throw new ApiError(403, 'wrong_role', 'Only someone in recovery can invite a supporter.');
+      // In these roles the app has no Remove, so the owner could not take the link back.
+      if (user.role !== null && user.role !== 'recovery') {
+        const message = 'To share your progress, change your role to recovery first.';
+        throw new ApiError(403, 'wrong_role', message);
       }
       return supporters.invites.create(user.id, body);
     },
@@ -53,9 +55,6 @@ export const routes = (app, { services: { supporters } }) => {
     { schema: { summary: 'Use an invite code', body: inviteAnswer, response: { 200: redeemed } } },
     (request) => {
       const { user, body } = request;
-      if (user.role !== 'supporter') {
-        throw new ApiError(403, 'wrong_role', 'Only a supporter can use an invite code.');
-      }
       return supporters.redeem(body.code, { supporterId: user.id, client: clientOf(request) });
     },
   );
