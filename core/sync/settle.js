@@ -10,9 +10,10 @@ import { editKey, nextStamp, outranks } from './stamps.js';
 /**
  * A record as the server keeps it. `edits` holds the keys of edits already answered, where a
  * repeat could otherwise do harm: journal entries, and anything whose stamp had to be corrected.
+ * `regained` is the stamp of a journal entry's latest known version from before a restore.
  * @typedef {object} Stored
  * @property {SyncedRecord} record
- * @property {{ current: string | null, past: string[] } | null} edits
+ * @property {{ current: string | null, past: string[], regained?: string } | null} edits
  */
 
 /**
@@ -44,11 +45,32 @@ function withinSkew({ type, record }, now) {
 /**
  * @param {string | null} current
  * @param {(string | null | undefined)[]} past
+ * @param {string} [regained]
  * @returns {Stored['edits']}
  */
-function remember(current, past) {
+function remember(current, past, regained) {
   const keys = [...new Set(past)].filter((key) => typeof key === 'string');
-  return current || keys.length > 0 ? { current, past: keys.slice(-EDITS_REMEMBERED) } : null;
+  if (!current && keys.length === 0) return null;
+  return { current, past: keys.slice(-EDITS_REMEMBERED), ...(regained && { regained }) };
+}
+
+/**
+ * After a restore, devices send again the versions they hold, each as its own base. Those came one
+ * after another, so they are no rivals to each other, only to an edit first stored since.
+ * @param {Change} change
+ * @param {Stored | undefined} stored
+ * @returns {{ regained?: string, isOutdated?: boolean, missedHeld?: boolean }}
+ */
+function afterRestore({ type, record, baseUpdatedAt: base }, stored) {
+  if (type !== 'journal') return {};
+  const held = stored?.record.updatedAt ?? '';
+  const known = stored?.edits ? (stored.edits.regained ?? '') : held;
+  if (!base || (base <= held && base !== record.updatedAt)) return { regained: known };
+  return {
+    regained: base > known ? base : known,
+    isOutdated: base < held && base <= known,
+    missedHeld: base > held && held > known,
+  };
 }
 
 /**
@@ -63,7 +85,10 @@ export function settle(change, stored, now) {
   const { type, baseUpdatedAt, replaces = [] } = change;
   const record = withinSkew(change, now);
   const key = type === 'journal' || record !== change.record ? editKey(change.record) : null;
-  if (!stored) return { status: 'applied', write: { record, edits: remember(key, replaces) } };
+  const { regained, isOutdated, missedHeld } = afterRestore(change, stored);
+  if (!stored) {
+    return { status: 'applied', write: { record, edits: remember(key, replaces, regained) } };
+  }
 
   const held = stored.record;
   // A copy is stored without edits, and a device may have made the very same copy itself.
@@ -71,7 +96,7 @@ export function settle(change, stored, now) {
     current: type === 'journal' ? editKey(held) : null,
     past: [],
   };
-  if (key && past.includes(key)) return { status: 'superseded' };
+  if (isOutdated || (key && past.includes(key))) return { status: 'superseded' };
   if ((key && key === current) || JSON.stringify(record) === JSON.stringify(held)) {
     return { status: 'applied' };
   }
@@ -79,13 +104,13 @@ export function settle(change, stored, now) {
   /** @type {(winner: SyncedRecord) => Settlement} */
   const won = (winner) => ({
     status: 'applied',
-    write: { record: winner, edits: remember(key, [...past, current, ...replaces]) },
+    write: { record: winner, edits: remember(key, [...past, current, ...replaces], regained) },
   });
   /** @type {Settlement} */
   const lost = key
     ? {
         status: 'superseded',
-        write: { record: held, edits: remember(current, [...past, ...replaces, key]) },
+        write: { record: held, edits: remember(current, [...past, ...replaces, key], regained) },
       }
     : { status: 'superseded' };
 
@@ -96,7 +121,7 @@ export function settle(change, stored, now) {
 
   const follows =
     (baseUpdatedAt ?? '') >= held.updatedAt || (current !== null && replaces.includes(current));
-  const conflicts = type === 'journal' && !follows && baseUpdatedAt !== undefined;
+  const conflicts = type === 'journal' && (!follows || missedHeld) && baseUpdatedAt !== undefined;
   if (follows || outranks(record.updatedAt, record, held.updatedAt, held)) {
     const winner = { ...record, updatedAt: nextStamp(toMillis(record.updatedAt), held) };
     return { ...won(winner), copy: conflicts ? conflictCopy(held, record) : null };

@@ -27,7 +27,10 @@ export async function adoptRecords(storage, formerId, userId) {
     for (const old of former.all(type)) {
       const id = old.deletedAt ? old.id : (naturalId(type, { ...old, userId }) ?? old.id);
       const record = { ...old, id, userId };
-      writes[heir.outboxKey(type, id)] = { type, record, baseUpdatedAt: old.updatedAt };
+      // An unsent edit keeps its base, so that a rival on another device is seen as one.
+      const { baseUpdatedAt = old.updatedAt } =
+        former.outbox.get(former.outboxKey(type, old.id)) ?? {};
+      writes[heir.outboxKey(type, id)] = { type, record, baseUpdatedAt };
     }
   }
   const kept = await storage.read(keys.filter((key) => key.startsWith(former.keys.kept)));
