@@ -7,6 +7,8 @@ import { readSettings, requireSafeSignIn } from './settings.js';
 /** @import { AddressInfo } from 'node:net' */
 
 const SHUTDOWN_GRACE = 10_000;
+const SHUTDOWN_DEADLINE = 25_000;
+const IDLE_CHECK_INTERVAL = 100;
 
 /**
  * Runs the server until a signal asks it to stop. Requests and jobs under way finish first.
@@ -26,7 +28,13 @@ export async function serve(env) {
   const stopJobs = scheduleJobs(context);
 
   async function shutDown() {
+    // A kept-alive connection whose request has just been answered would otherwise use up the grace.
+    setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL).unref();
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE).unref();
+    setTimeout(() => {
+      context.log.error('the database or a job did not finish in time, so the server just stops');
+      process.exit(1);
+    }, SHUTDOWN_DEADLINE).unref();
     await Promise.all([stopJobs(), app.close()]);
     await context.close();
   }

@@ -17,6 +17,13 @@ function isProxy(text) {
   return (isRange && rest.length === 0) || ['loopback', 'uniquelocal'].includes(text);
 }
 
+/**
+ * `pg` also takes a user with no host, for a Unix socket, which is no URL by the standard.
+ * @param {string} text
+ */
+const isDatabaseUrl = (text) =>
+  /^postgres(ql)?:\/\//.test(text) && URL.canParse(text.replace('@/', '@host/'));
+
 const serverSettings = z.object({
   PORT: z
     .string()
@@ -24,14 +31,24 @@ const serverSettings = z.object({
     .transform(Number)
     .refine((port) => port <= 65_535, NOT_A_PORT)
     .default(3000),
-  HOST: z.string().default('127.0.0.1'),
+  HOST: z
+    .string()
+    .transform((host) => host.replace(/^\[(.*)\]$/, '$1'))
+    .refine(
+      (host) => isIP(host) > 0 || /^[\w.-]+$/.test(host),
+      'must be an address or a name alone, such as 127.0.0.1',
+    )
+    .default('127.0.0.1'),
   DATA_DIR: z
     .string()
     .transform((path) => resolve(path))
     .default(envPaths('sobriety', { suffix: '' }).data),
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
+    .refine(
+      isDatabaseUrl,
+      'must look like postgres://user:password@host/database, with any / ? or # in the password percent-encoded',
+    )
     .optional(),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@host:465' })
@@ -42,9 +59,14 @@ const serverSettings = z.object({
     .default('no-reply@localhost'),
   TRUST_PROXY: z
     .string()
-    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .transform((list) =>
+      list
+        .toLowerCase()
+        .split(/[\s,]+/)
+        .filter(Boolean),
+    )
     .refine(
-      (list) => list.every(isProxy),
+      (list) => list.length > 0 && list.every(isProxy),
       'must list the addresses of your proxies, such as 127.0.0.1 or 10.0.0.0/8',
     )
     .optional(),

@@ -4,7 +4,8 @@ import { Account } from '../../src/Services/Account.js';
 import { Device, sessionEndOf } from '../../src/Services/Device.js';
 
 /**
- * The app's real services over a store in memory, calling a real server in the same process.
+ * The app's real services over a store in memory, calling a real server: directly if it has an
+ * `app` in this process, and otherwise at its `url`.
  * `network` and `beforeRead`/`beforeWrite` are where a test makes things go wrong.
  */
 export class SimulatedDevice {
@@ -52,6 +53,7 @@ export class SimulatedDevice {
       },
       fetch: (url, { method, headers, body }) =>
         this.network(async () => {
+          if (!this.server.app) return fetch(this.server.url + url, { method, headers, body });
           const answer = await this.server.app.inject({ url, method, headers, payload: body });
           return { status: answer.statusCode, text: async () => answer.body };
         }, body),
@@ -72,7 +74,10 @@ export class SimulatedDevice {
   }
 
   async signIn(email) {
-    const { token, user } = await this.server.signIn(email);
+    return this.useSession(await this.server.signIn(email));
+  }
+
+  async useSession({ token, user }) {
     await new Device(this.platform()).signIn({ token, user });
     return this.launch();
   }
