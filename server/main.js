@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { adminCommand } from './admin/index.js';
-import { printable } from './admin/output.js';
+import { printableLines } from './admin/output.js';
 
 const program = new Command('sobriety')
   .description('The Sobriety Recovery Tracker server and its staff console.')
@@ -30,6 +30,6 @@ try {
   await program.parseAsync();
 } catch (error) {
   const reason = error instanceof Error ? error.message : String(error);
-  console.error(reason.split('\n').map(printable).join('\n'));
+  console.error(printableLines(reason));
   process.exit(1);
 }

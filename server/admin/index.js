@@ -3,6 +3,7 @@ import { chatCommands } from './chat.js';
 import { lessonsCommands } from './lessons.js';
 import { logCommand } from './log.js';
 import { operationsCommands } from './operations.js';
+import { printableLines } from './output.js';
 import { premiumCommands } from './premium.js';
 import { therapistsCommands } from './therapists.js';
 
@@ -11,7 +12,8 @@ export function adminCommand(program) {
   const admin = program
     .command('admin')
     .description("staff commands; give them the server's DATA_DIR or DATABASE_URL")
-    .option('--json', 'print JSON instead of a table')
+    .option('--json', 'print the result as JSON')
+    .configureOutput({ outputError: (text, write) => write(printableLines(text)) })
     .configureHelp({ showGlobalOptions: true });
   accountsCommands(admin);
   premiumCommands(admin);

@@ -3,7 +3,7 @@ import { scale } from '#core/fields.js';
 import { validate } from '#core/validation.js';
 import { staffAction } from './staff.js';
 
-const options = z.object({ limit: z.coerce.number().pipe(scale(1, 100_000)) });
+const options = z.object({ limit: z.string().transform(Number).pipe(scale(1, 100_000)) });
 
 /** @param {import('commander').Command} admin */
 export function logCommand(admin) {

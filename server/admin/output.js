@@ -1,7 +1,7 @@
 import Table from 'cli-table3';
 
 const CONTROL_CODES = /[\p{Cc}\u2028-\u202e\u2066-\u2069]/gu;
-const WIDEST_COLUMN = 60;
+const WIDTH_IN_A_PIPE = 160;
 
 /**
  * Shows control and direction codes as escapes, so that users' text cannot drive the terminal.
@@ -15,6 +15,9 @@ export function printable(text) {
   );
 }
 
+/** @param {string} text */
+export const printableLines = (text) => text.split('\n').map(printable).join('\n');
+
 /** @param {unknown} value */
 function cell(value) {
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
@@ -22,24 +25,35 @@ function cell(value) {
   return printable(text.replace(/\s+/g, ' '));
 }
 
-/** @param {object[]} rows */
-export function asTable(rows) {
+/**
+ * @param {string[]} head
+ * @param {string[][]} cells
+ */
+function asBlocks(head, cells) {
+  const indent = Math.max(...head.map((name) => name.length)) + 2;
+  const block = (/** @type {string[]} */ row) =>
+    row.map((text, column) => (head[column].padEnd(indent) + text).trimEnd()).join('\n');
+  return cells.map(block).join('\n\n');
+}
+
+/**
+ * A table, or a block of lines for each row where a table would not fit. Nothing is cut short,
+ * since staff judge a message by its words and copy ids whole.
+ * @param {object[]} rows
+ * @param {number} [width] The terminal's, in columns.
+ */
+export function asTable(rows, width = WIDTH_IN_A_PIPE) {
   if (rows.length === 0) return 'Nothing to show.';
   const head = Object.keys(rows[0]);
   const cells = rows.map((row) => Object.values(row).map(cell));
-  const table = new Table({
-    head,
-    colWidths: head.map((_, column) =>
-      cells.some((row) => row[column].length > WIDEST_COLUMN) ? WIDEST_COLUMN : null,
-    ),
-    wordWrap: true,
-    wrapOnWordBoundary: false,
-    style: { head: [], border: [], compact: true },
-  });
+  const widths = head.map((name, column) =>
+    cells.reduce((widest, row) => Math.max(widest, row[column].length), name.length),
+  );
+  if (widths.reduce((sum, each) => sum + each + 3, 1) > width) return asBlocks(head, cells);
+  const table = new Table({ head, style: { head: [], border: [], compact: true } });
   for (const row of cells) table.push(row);
   return table.toString();
 }
 
 /** @param {unknown} value */
-export const asJson = (value) =>
-  JSON.stringify(value, null, 2).split('\n').map(printable).join('\n');
+export const asJson = (value) => printableLines(JSON.stringify(value, null, 2));

@@ -73,7 +73,7 @@ export class Staff {
    * @param {object[]} rows
    */
   list(rows) {
-    this.context.print(this.#wantsJson ? asJson(rows) : asTable(rows));
+    this.context.print(this.#wantsJson ? asJson(rows) : asTable(rows, process.stdout.columns));
   }
 
   /**
@@ -91,6 +91,17 @@ export class Staff {
 }
 
 /**
+ * A wrong DATA_DIR opens a new database, where "nothing to show" would pass for the truth.
+ * @param {Context} context
+ */
+async function warnIfEmpty({ db, settings: { DATABASE_URL, DATA_DIR } }) {
+  if (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) return;
+  const where = DATABASE_URL ? 'at DATABASE_URL' : `in ${printable(DATA_DIR)}`;
+  const advice = "Are DATA_DIR and DATABASE_URL the same as the server's?";
+  console.error(`Note: the database ${where} has no accounts. ${advice}`);
+}
+
+/**
  * A commander action that runs with the database open. After `staff` come the command's arguments
  * and then its options. The message of anything thrown is shown, and the exit code is 1.
  * @template {unknown[]} Args
@@ -103,7 +114,7 @@ export function staffAction(run) {
     try {
       await run(new Staff(context, this), ...args);
     } finally {
-      await context.close();
+      await warnIfEmpty(context).finally(context.close);
     }
   };
 }

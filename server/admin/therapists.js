@@ -1,16 +1,21 @@
-import { Option } from 'commander';
+import { z } from 'zod';
+import { oneOf } from '#core/fields.js';
 import { THERAPIST_STATUSES, withoutCaseOrSpacing } from '#core/therapists.js';
+import { validate } from '#core/validation.js';
 import { staffAction } from './staff.js';
 
-/** @import { TherapistStatus } from '#core/therapists.js' */
 /** @import { Staff } from './staff.js' */
+
+const filter = z.object({
+  status: z.string().trim().toLowerCase().pipe(oneOf(THERAPIST_STATUSES)).optional(),
+});
 
 /**
  * @param {Staff} staff
- * @param {{ status?: TherapistStatus }} options
+ * @param {unknown} options
  */
-async function list(staff, { status }) {
-  const profiles = await staff.services.therapists.all(status);
+async function list(staff, options) {
+  const profiles = await staff.services.therapists.all(validate(filter, options).status);
   staff.list(
     profiles.map(({ userId, email, name, licenceNo, status, updatedAt }) => ({
       userId,
@@ -72,19 +77,21 @@ export function therapistsCommands(admin) {
   therapists
     .command('list')
     .description('list therapist profiles with their licence numbers, the longest waiting first')
-    .addOption(new Option('--status <status>', 'only these').choices(THERAPIST_STATUSES))
+    .option('--status <status>', `only one of: ${THERAPIST_STATUSES.join(', ')}`)
     .action(staffAction(list));
 
   therapists
     .command('verify')
-    .description('list a therapist and let them reply and moderate; also lifts a suspension')
+    .description(
+      'show a therapist in the app and let them reply and moderate; also lifts a suspension',
+    )
     .argument('<person>', 'e-mail address or user id')
     .option('--licence <number>', 'the number you checked; refuses if the profile has another')
     .action(staffAction(verify));
 
   therapists
     .command('suspend')
-    .description('unlist a therapist and stop their replies; conversations stay readable')
+    .description('hide a therapist in the app and stop their replies; conversations stay readable')
     .argument('<person>', 'e-mail address or user id')
     .action(staffAction(suspend));
 }
