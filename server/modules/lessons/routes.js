@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { uuid } from '#core/fields.js';
 import { AUDIENCES } from '#core/lessons.js';
+import { pictureOf } from '../../http/picture.js';
 
 const summary = z.object({
   id: z.uuid(),
@@ -55,6 +56,7 @@ export const routes = async (app, { services: { lessons } }) => {
       schema: {
         summary: "One of a lesson's pictures, as WebP",
         params: z.object({ id: uuid, hash: z.hex() }),
+        response: pictureOf('image/webp'),
       },
     },
     async ({ user, params }, reply) => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import * as field from '#core/fields.js';
-import { DECLARATIONS, timeOf } from '#core/records/types.js';
+import { DECLARATIONS, timeOf, tombstone } from '#core/records/types.js';
 import { notFound } from '../../errors.js';
 import { validateAllButBody } from '../../http/validation.js';
 
@@ -9,6 +9,8 @@ import { validateAllButBody } from '../../http/validation.js';
 /** @import { Sync } from './Sync.js' */
 
 const params = z.object({ id: field.uuid });
+
+const gone = z.object({ record: /** @type {z.ZodObject} */ (tombstone) });
 
 const querystring = z.object({
   limit: z.coerce.number().pipe(field.scale(1, 500)).default(100),
@@ -33,11 +35,13 @@ export function recordRoutes(app, sync, type) {
   const { userId, id, updatedAt, timezone, ...own } = schema.shape;
   const filledIn = z.object({ id, userId, updatedAt, ...(timezone && { timezone }) }).partial();
   const body = filledIn.extend(own);
+  const single = z.object({ record: schema });
+  const page = z.object({ records: z.array(schema), next: z.string().nullable() });
   const validatorCompiler = validateAllButBody;
 
   app.get(
     all,
-    { schema: { tags, summary: 'List, newest first, as `{ records, next }`', querystring } },
+    { schema: { tags, summary: 'List, newest first', querystring, response: { 200: page } } },
     async ({ user, query: { limit, before } }) => {
       const found = await sync.list(user.id, type, { limit: limit + 1, before });
       const last = found.length > limit && found[limit - 1];
@@ -50,7 +54,7 @@ export function recordRoutes(app, sync, type) {
 
   app.post(
     all,
-    { validatorCompiler, schema: { tags, summary: 'Create, answering `{ record }`', body } },
+    { validatorCompiler, schema: { tags, summary: 'Create', body, response: { 201: single } } },
     async (request, reply) => {
       const record = await sync.save(request.user, type, Object(request.body));
       reply.code(201);
@@ -58,21 +62,32 @@ export function recordRoutes(app, sync, type) {
     },
   );
 
-  app.get(one, { schema: { tags, summary: 'Read, as `{ record }`', params } }, async (request) => {
-    const record = await sync.find(request.user.id, type, request.params.id);
-    if (!record) throw notFound('record');
-    return { record };
-  });
+  app.get(
+    one,
+    { schema: { tags, summary: 'Read', params, response: { 200: single } } },
+    async (request) => {
+      const record = await sync.find(request.user.id, type, request.params.id);
+      if (!record) throw notFound('record');
+      return { record };
+    },
+  );
 
   app.put(
     one,
-    { validatorCompiler, schema: { tags, summary: 'Create or replace', params, body } },
+    {
+      validatorCompiler,
+      schema: { tags, summary: 'Create or replace', params, body, response: { 200: single } },
+    },
     async (request) => ({
       record: await sync.save(request.user, type, { ...Object(request.body), ...request.params }),
     }),
   );
 
-  app.delete(one, { schema: { tags, summary: 'Delete', params } }, async (request) => ({
-    record: await sync.remove(request.user, type, request.params.id),
-  }));
+  app.delete(
+    one,
+    { schema: { tags, summary: 'Delete', params, response: { 200: gone } } },
+    async (request) => ({
+      record: await sync.remove(request.user, type, request.params.id),
+    }),
+  );
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { uuid } from '#core/fields.js';
 import { therapist, therapistForm, therapistProfile } from '#core/therapists.js';
 import { ApiError, notFound } from '../../errors.js';
+import { pictureOf } from '../../http/picture.js';
 import { MOST_BODY_BYTES } from './photo.js';
 
 const directory = z.object({ therapists: z.array(therapist) });
@@ -29,7 +30,13 @@ export const routes = (app, { services: { therapists } }) => {
 
   app.get(
     '/v1/therapists/:id/photo',
-    { schema: { summary: 'Read a therapist’s photo, a JPEG', params: z.object({ id: uuid }) } },
+    {
+      schema: {
+        summary: 'Read a therapist’s photo',
+        params: z.object({ id: uuid }),
+        response: pictureOf('image/jpeg'),
+      },
+    },
     async ({ params, user }, reply) => {
       const photo = await therapists.photoOf(params.id, user.id);
       if (!photo) throw notFound('photo');
