@@ -6,7 +6,8 @@ import { staffAction } from './staff.js';
 
 const ABOUT_RESTORING = `
 It is all or nothing. Everyone is signed out, supporter links end, and deleted accounts
-stay deleted. Servers need not be stopped, but they wait or answer 503 until it is done.`;
+stay deleted. Stop the servers first if you can. Leaving them running is safe, but they
+stall or answer 503 until it is done.`;
 
 /** @param {number} count */
 const inAccounts = (count) => `${count} ${count === 1 ? 'account' : 'accounts'}`;

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -25,7 +26,12 @@ export async function* batchesOf({ db, engine }, { name, holdsFiles }, where = s
   const query = db.selectFrom(name).selectAll().where(where);
   if (engine === 'sqlite') {
     const batch = [];
-    for await (const row of query.stream()) if (batch.push(row) === size) yield batch.splice(0);
+    for await (const row of query.stream()) {
+      if (batch.push(row) < size) continue;
+      yield batch.splice(0);
+      // SQLite never waits for anything, so Ctrl-C would otherwise be heard only after the commit.
+      await nextTurn();
+    }
     if (batch.length > 0) yield batch;
     return;
   }
