@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import Purchases from 'react-native-purchases';
 import { ENTITLEMENT_ID } from '#core/premium.js';
+import { errand } from './errands.js';
 
 /** @import { CustomerInfo, PurchasesPackage } from 'react-native-purchases' */
 
@@ -89,13 +90,14 @@ export const purchases = {
    */
   async buy(userId, { storePackage }) {
     await actFor(userId);
-    return toCustomer((await Purchases.purchasePackage(storePackage)).customerInfo);
+    const { customerInfo } = await errand(() => Purchases.purchasePackage(storePackage));
+    return toCustomer(customerInfo);
   },
 
   /** @param {string} userId */
   async restore(userId) {
     await actFor(userId);
-    return toCustomer(await Purchases.restorePurchases());
+    return toCustomer(await errand(() => Purchases.restorePurchases()));
   },
 
   /**

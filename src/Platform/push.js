@@ -15,6 +15,7 @@ import {
   setBackgroundMessageHandler,
 } from '@react-native-firebase/messaging';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { errand } from './errands.js';
 
 const ANDROID_13 = 33;
 
@@ -47,7 +48,7 @@ export const push = {
   /** Firebase's own request asks nothing on Android. */
   async ask() {
     await (asksThroughAndroid()
-      ? PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS)
+      ? errand(() => PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS))
       : requestPermission(getMessaging()));
   },
 

@@ -24,7 +24,7 @@ export class Pushes {
 
   /**
    * @param {Context} context
-   * @param {Fcm} fcm
+   * @param {Pick<Fcm, 'send' | 'isPaused'>} fcm
    */
   constructor({ db, now }, fcm) {
     this.#fcm = fcm;
