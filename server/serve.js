@@ -2,6 +2,7 @@ import { isIPv6 } from 'node:net';
 import { buildApp } from './app.js';
 import { openContext } from './context.js';
 import { scheduleJobs } from './jobs.js';
+import { keepMemoryLow } from './memory.js';
 import { readSettings, requireSafeSignIn } from './settings.js';
 
 /** @import { AddressInfo } from 'node:net' */
@@ -17,6 +18,7 @@ const IDLE_CHECK_INTERVAL = 100;
 export async function serve(env) {
   const settings = readSettings(env);
   requireSafeSignIn(settings);
+  keepMemoryLow();
   const context = await openContext(settings);
   const app = await buildApp(context);
   await app.listen({ port: settings.PORT, host: settings.HOST }).catch((cause) => {
