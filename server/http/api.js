@@ -64,7 +64,7 @@ export const api = async (app, { context }) => {
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 16 * 1024,
-    zlibOptions: { level: constants.Z_BEST_SPEED },
+    zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024 },
     globalDecompression: false,
   });
   await describeApi(app, {});

@@ -32,5 +32,10 @@ export async function up(db, { engine, key, required, owner }) {
     .addPrimaryKeyConstraint('records_key', ['userId', 'type', 'id'])
     .execute();
   await db.schema.createIndex('records_by_seq').on('records').columns(['userId', 'seq']).execute();
+  await db.schema
+    .createIndex('records_by_time')
+    .on('records')
+    .columns(['userId', 'type', 'listedAt'])
+    .execute();
   if (engine === 'postgres') await RECORDS_GO_WITH_COUNTER.execute(db);
 }

@@ -23,16 +23,6 @@ import { writeGroup } from './writeGroup.js';
 
 const STREAMED_AT_ONCE = 500;
 
-/**
- * Texts as UTF-8 in one pass. Sent as one string, a page would be copied once and measured twice.
- * @param {string[]} texts
- */
-function encoded(texts) {
-  const bytes = Buffer.allocUnsafe(texts.reduce((room, { length }) => room + 3 * length, 0));
-  const end = texts.reduce((offset, text) => offset + bytes.write(text, offset), 0);
-  return bytes.subarray(0, end);
-}
-
 export class Sync {
   #context;
   /** @type {(push: Push) => Promise<Outcome | null>} */
@@ -50,7 +40,7 @@ export class Sync {
    * Pushes, then pulls.
    * @param {Session} session
    * @param {{ cursor: string | null, changes: unknown[] }} request
-   * @returns {Promise<Buffer>} A SyncResponse as JSON, built without parsing the stored records.
+   * @returns {Promise<string>} A SyncResponse as JSON, built without parsing the stored records.
    */
   async exchange(session, request) {
     const { db, now } = this.#context;
@@ -65,7 +55,7 @@ export class Sync {
     );
     const { changes, ...page } = await pull(db, session, request.cursor, pushed);
     const rest = JSON.stringify({ results, ...page, serverTime: toIso(now()) });
-    return encoded(['{"changes":[', changes, '],', rest.slice(1)]);
+    return `{"changes":[${changes}],${rest.slice(1)}`;
   }
 
   /**

@@ -65,7 +65,8 @@ class Draft {
     const outcome = { statuses: [], counterBefore, rows: [] };
     for (const change of changes) {
       const key = { userId, type: change.type, id: change.record.id };
-      const row = this.#rows.get(nameOf(key));
+      const name = nameOf(key);
+      const row = this.#rows.get(name);
       /** @type {Stored | undefined} */
       const stored = row && {
         record: JSON.parse(row.json),
@@ -74,28 +75,31 @@ class Draft {
       const { status, write, copy } = settle(change, stored, now);
       outcome.statuses.push(status);
       if (row && write && write.record === stored?.record) {
-        this.#keep({ ...row, edits: JSON.stringify(write.edits) });
+        this.#keep(name, { ...row, edits: JSON.stringify(write.edits) });
       } else if (write) {
-        outcome.rows.push(this.#put(key, write));
+        outcome.rows.push(this.#put(name, key, write));
       }
-      if (copy && (await this.#isFree({ ...key, id: copy.id }))) {
-        outcome.rows.push(this.#put(key, { record: copy, edits: null }));
-      }
+      if (copy) outcome.rows.push(...(await this.#addUnlessTaken({ ...key, id: copy.id }, copy)));
     }
     return outcome;
   }
 
-  /** @param {Key} key */
-  async #isFree(key) {
-    if (!this.#rows.has(nameOf(key))) await this.load([key]);
-    return !this.#rows.has(nameOf(key));
+  /**
+   * @param {Key} key
+   * @param {SyncedRecord} record
+   */
+  async #addUnlessTaken(key, record) {
+    const name = nameOf(key);
+    if (!this.#rows.has(name)) await this.load([key]);
+    return this.#rows.has(name) ? [] : [this.#put(name, key, { record, edits: null })];
   }
 
   /**
-   * @param {Omit<Key, 'id'>} owner
+   * @param {string} name
+   * @param {Key} key
    * @param {Stored} stored
    */
-  #put({ userId, type }, { record, edits }) {
+  #put(name, { userId, type }, { record, edits }) {
     const seq = Number(this.counters.get(userId)) + 1;
     this.counters.set(userId, seq);
     const json = JSON.stringify(record);
@@ -110,16 +114,18 @@ class Draft {
       edits: edits && JSON.stringify(edits),
       json,
     };
-    this.written.set(this.#keep(row), { userId, type, record });
+    this.#keep(name, row);
+    this.written.set(name, { userId, type, record });
     return row;
   }
 
-  /** @param {Row} row */
-  #keep(row) {
-    const name = nameOf(row);
+  /**
+   * @param {string} name
+   * @param {Row} row
+   */
+  #keep(name, row) {
     this.#rows.set(name, row);
     this.#unsaved.set(name, row);
-    return name;
   }
 }
 
