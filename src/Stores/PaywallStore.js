@@ -1,4 +1,4 @@
-import { makeAutoObservable, runInAction } from 'mobx';
+import { makeAutoObservable, runInAction, when } from 'mobx';
 import { purchases } from '../Platform/purchases';
 import { Resource } from './Resource.js';
 
@@ -33,11 +33,22 @@ export class PaywallStore {
     return purchases.store();
   }
 
-  /** Plans are fetched only once the server is known to accept purchases. */
-  async load() {
-    const { premium } = this;
-    await premium.refresh();
-    if (premium.entitlement.data && !premium.obstacle) await this.plans.load();
+  /** Nothing is offered until the server is known to accept purchases. */
+  get sells() {
+    return this.premium.entitlement.data !== undefined && !this.premium.obstacle;
+  }
+
+  /** @returns {() => void} Stops waiting for the server. */
+  start() {
+    void this.premium.refresh();
+    return when(
+      () => this.sells,
+      () => void this.plans.load(),
+    );
+  }
+
+  retry() {
+    return this.sells ? this.plans.load() : this.premium.refresh();
   }
 
   /** @param {Plan['period']} period */

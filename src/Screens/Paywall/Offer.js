@@ -12,11 +12,11 @@ import { premium as text } from '../../Strings/premium.js';
 const Plans = observer(function Plans(/** @type {Props} */ { paywall }) {
   const { plans, plan, premium, busy } = paywall;
   if (!plan) {
-    const unanswered = premium.entitlement.data ? null : premium.entitlement.error;
+    const unanswered = paywall.sells ? null : premium.entitlement.error;
     if (plans.loading || !(unanswered || plans.error || plans.data)) {
       return <Loading label={text.loadingPlans} />;
     }
-    const retry = { title: common.retry, onPress: paywall.load };
+    const retry = { title: common.retry, onPress: paywall.retry };
     return <Banner tone="danger" message={unanswered?.message ?? text.noPlans} action={retry} />;
   }
   const options = (plans.data ?? []).map((option) => ({
@@ -58,9 +58,7 @@ export const Offer = observer(function Offer(/** @type {Props} */ { paywall }) {
           {text.terms(plan, paywall.store)}
         </Text>
       )}
-      {premium.entitlement.data && (
-        <Button kind="quiet" title={text.restore} onPress={paywall.restore} />
-      )}
+      {paywall.sells && <Button kind="quiet" title={text.restore} onPress={paywall.restore} />}
     </>
   );
 });

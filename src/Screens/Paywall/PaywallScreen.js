@@ -19,7 +19,7 @@ export const PaywallScreen = observer(function PaywallScreen() {
   const { premium, me } = stores;
   const { goBack } = useAppNavigation();
   const [paywall] = useState(() => new PaywallStore(stores));
-  useEffect(() => void paywall.load(), [paywall]);
+  useEffect(() => paywall.start(), [paywall]);
 
   if (premium.active) {
     const manageUrl = premium.customer?.manageUrl;
