@@ -12,12 +12,12 @@ const priceOf = ({ period, price }) => `${price} a ${UNITS[period]}`;
 
 export const premium = {
   title: 'Premium',
-  headline: 'More support, when you want it',
+  headline: 'A little more support',
   staysFree: 'The counter, logs, journal, community and help lines are always free.',
   benefits: {
-    therapist: { title: 'Talk to a therapist', detail: 'One to one, with a verified therapist' },
-    lessons: { title: 'Every lesson', detail: 'The whole library, premium lessons included' },
-    patterns: { title: 'Your full history', detail: 'Craving patterns beyond 30 days' },
+    therapist: { title: 'Talk to a therapist', detail: 'Verified, and one to one' },
+    lessons: { title: 'Every lesson', detail: 'Premium ones included' },
+    patterns: { title: 'Your full history', detail: 'Patterns beyond 30 days' },
   },
 
   plan: 'Choose a plan',
@@ -25,8 +25,8 @@ export const premium = {
   /** @param {Plan} plan */
   planDetail: ({ period, perMonth }) =>
     period === 'monthly'
-      ? 'Premium, billed monthly'
-      : `Premium, billed yearly${perMonth ? `. About ${perMonth} a month` : ''}`,
+      ? 'Premium Monthly'
+      : `Premium Yearly${perMonth ? `, about ${perMonth} a month` : ''}`,
   /** @param {Plan} plan */
   subscribe: (plan) => `Subscribe for ${priceOf(plan)}`,
   /**
