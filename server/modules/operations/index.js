@@ -20,9 +20,20 @@ export const routes = async (app, { events, services: { operations } }) => {
   await operations.catchUp();
 };
 
-/** @type {Module['sockets']} */
-export const sockets = ({ io }, { events }) => {
-  events.on(RESTORED, () => io.local.disconnectSockets(true));
+/**
+ * A restore ends every session, but someone may have signed in again before this node hears of it.
+ * @type {Module['sockets']}
+ */
+export const sockets = ({ io }, { events, services: { accounts } }) => {
+  events.on(RESTORED, () =>
+    Promise.all(
+      [...io.sockets.sockets.values()].map((socket) =>
+        accounts.sessions
+          .authenticate(socket.handshake.auth.token)
+          .catch(() => socket.disconnect(true)),
+      ),
+    ),
+  );
 };
 
 /** @type {Module['erase']} */
