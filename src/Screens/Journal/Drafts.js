@@ -3,12 +3,12 @@ import { observer } from 'mobx-react';
 import { excerptOf } from '#core/journalSearch.js';
 import { Banner } from '../../Components/Banner.js';
 import { Card } from '../../Components/Card.js';
+import { Mark } from '../../Components/Mark.js';
 import { Text } from '../../Components/Text.js';
 import { useStores } from '../../Stores/context.js';
 import { common } from '../../Strings/common.js';
 import { journal as text } from '../../Strings/journal.js';
 import { useAppNavigation } from '../navigation.js';
-import { Mark } from './Mark.js';
 
 export const Drafts = observer(function Drafts() {
   const { drafts, stored } = useStores().journal;

@@ -5,13 +5,13 @@ import { observer } from 'mobx-react';
 import { View } from 'react-native';
 import { excerptOf } from '#core/journalSearch.js';
 import { IconButton } from '../../Components/IconButton.js';
+import { Mark } from '../../Components/Mark.js';
 import { Text } from '../../Components/Text.js';
 import { Touchable } from '../../Components/Touchable.js';
 import { useStores } from '../../Stores/context.js';
 import { journal as text } from '../../Strings/journal.js';
 import { makeStyles, radius, size, space } from '../../Theme/index.js';
 import { LogCaption } from '../Logs/LogCaption.js';
-import { Mark } from './Mark.js';
 
 const NAME_WORDS = 6;
 
