@@ -56,6 +56,14 @@ function searchableText(entry) {
 }
 
 /**
+ * Does ahead of time the slow part of a first search.
+ * @param {readonly JournalEntry[]} entries
+ */
+export function prepareSearch(entries) {
+  entries.forEach(searchableText);
+}
+
+/**
  * The entries that pass the filters and hold every word of the query in their title, text or
  * tags, whatever the case, accents, spacing or order.
  * @param {readonly JournalEntry[]} entries

@@ -95,7 +95,7 @@ export class JournalEditor {
     this.draft = draft;
     if (previous?.id === draft?.id) return;
     if (previous) await journal.dropDraft(previous);
-    void journal.draftsChanged();
+    await journal.draftsChanged();
   }
 
   /** @param {Values} values */
@@ -115,8 +115,7 @@ export class JournalEditor {
     );
     // A new entry that the last search hid would look lost.
     if (!from) journal.clearFilter();
-    // The entry is safe. At worst its draft stays in the list, where it can be discarded.
-    this.discard().catch(() => {});
+    void journal.clearDraftOf(this);
   }
 
   /** Another tab may have saved this same new draft. Its words count as unseen, and so are kept. */

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { searchJournal } from '#core/journalSearch.js';
 import { rankNames } from '#core/tally.js';
 import { JournalEditor } from './JournalEditor.js';
@@ -16,6 +16,9 @@ const EVERYTHING = { query: '', tag: null, milestonesOnly: false };
 
 export class JournalStore {
   filter = EVERYTHING;
+
+  /** @type {string | null} The entry that was just saved, whose draft is on its way out. */
+  clearing = null;
 
   /** @param {AccountStores} stores */
   constructor(stores) {
@@ -48,7 +51,9 @@ export class JournalStore {
 
   /** Newest first. */
   get drafts() {
-    return [...(this.stored.data?.values() ?? [])].sort((a, b) => b.typedAt - a.typedAt);
+    return [...(this.stored.data?.values() ?? [])]
+      .filter(({ entryId }) => entryId !== this.clearing)
+      .sort((a, b) => b.typedAt - a.typedAt);
   }
 
   get draftCount() {
@@ -86,6 +91,17 @@ export class JournalStore {
     const present = await this.stores.kept.get(DRAFTS + id);
     const unchanged = JSON.stringify(present?.values) === JSON.stringify(values);
     if (unchanged) await this.stores.kept.remove(DRAFTS + id);
+  }
+
+  /**
+   * Hides a saved entry's draft at once, so that showing the entry need not wait for its removal.
+   * If that fails the draft comes back into the list, where it can be discarded.
+   * @param {JournalEditor} editor
+   */
+  async clearDraftOf(editor) {
+    this.clearing = editor.entryId;
+    await editor.discard().catch(() => {});
+    runInAction(() => (this.clearing = null));
   }
 
   /** Brings the list of drafts up to date, here and in other tabs. */

@@ -10,7 +10,7 @@ export const cravings = {
   tabs: { log: 'Log', patterns: 'Patterns' },
   add: 'Log a craving',
   none: 'No cravings logged yet.',
-  noneMessage: 'When one comes, note it here. In time you will see what sets them off.',
+  noneMessage: 'When one comes, note it here. Soon you will see what sets them off.',
   outcomes: { resisted: 'Resisted', used: 'Used' },
   /** @param {number} intensity */
   outOfTen: (intensity) => `Intensity ${intensity} of 10`,

@@ -194,6 +194,18 @@ test('field fault 23: 5,000 entries open and scroll with only a few screens draw
     .toBeGreaterThan(150);
   expect(await row(page, /Entry \d/).count()).toBeLessThan(70);
 
+  const name = /Entry \d+\./.exec(
+    await row(page, /Entry \d/)
+      .nth(-12)
+      .innerText(),
+  );
+  const deep = row(page, name[0]);
+  await deep.click();
+  await page.getByLabel('Title').fill('Edited far down');
+  await button(page, 'Save entry').click();
+  await expect(deep).toHaveText(/Edited far down/);
+  await expect(deep).toBeInViewport();
+
   await page.getByLabel('Search your journal').fill('entry 4999');
   await expect(row(page, /Entry \d/)).toHaveText([/Entry 4999/]);
 });

@@ -56,6 +56,7 @@ export const EntryList = observer(
         renderHiddenItem={renderHiddenItem}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
+        shouldItemUpdate={(shown, next) => shown !== next}
         disableRightSwipe
         disableHiddenLayoutCalculation
         closeOnRowPress={false}

@@ -9,6 +9,7 @@ import { TextField } from '../../Components/TextField.js';
 import { useStores } from '../../Stores/context.js';
 import { journal as text } from '../../Strings/journal.js';
 import { scaled, space } from '../../Theme/index.js';
+import { usePreparedSearch } from './usePreparedSearch.js';
 
 /** No tag is blank, so this cannot be mistaken for one. */
 const ALL_TAGS = ' ';
@@ -18,6 +19,7 @@ const MILESTONES = [{ value: true, label: text.milestones }];
 export const Filters = observer(function Filters() {
   const { journal } = useStores();
   const { query, tag, milestonesOnly } = journal.filter;
+  usePreparedSearch(journal.log.entries);
   if (journal.log.entries.length === 0) return null;
 
   // A chosen tag stays on offer after its last entry goes, so the filter never hides unexplained.
