@@ -1,3 +1,4 @@
+import { computed } from 'mobx';
 import { observer } from 'mobx-react';
 import { timeOf } from '#core/records/types.js';
 import { DAY, instantOf } from '#core/time.js';
@@ -20,7 +21,8 @@ export const LogCaption = observer(
     // "Today" is the reader's own date, and changes at their midnight.
     const noon = instantOf((clock.today + 0.5) * DAY, log.timezone);
     const time = formatRelativeDayTime(timeOf(type, log), log.timezone, clock.locale, noon);
-    const refusal = records.refusalOf(type, log.id);
+    // Computed, so that a row is not redrawn each time some other change is sent.
+    const refusal = computed(() => records.refusalOf(type, log.id)).get();
     return (
       <>
         <Text variant="small" tone="muted">

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { detectCrisis } from '#core/index.js';
+import { virtualList } from '../../Components/controls/virtualList';
 import { space } from '../../Theme/index.js';
 
 /** @import { FlatList } from 'react-native' */
@@ -9,8 +10,9 @@ import { space } from '../../Theme/index.js';
 /** What every list of logs is given. Only the rows near the screen are ever drawn. */
 export const LOG_LIST = /** @type {const} */ ({
   keyExtractor: (/** @type {{ id: string }} */ { id }) => id,
-  initialNumToRender: 8,
-  windowSize: 5,
+  ...virtualList,
+  initialNumToRender: 6,
+  windowSize: 3,
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: 'on-drag',
   ...StyleSheet.create({
