@@ -2,7 +2,7 @@ import {
   LOOKALIKES,
   MASKED_WORDS,
   MISSPELT_WORDS,
-  RUN_TOGETHER,
+  RUN_TOGETHER_WORDS,
   SPELLINGS,
   UNFINISHED_WORDS,
 } from './spellings.js';
@@ -10,21 +10,27 @@ import { OTHER_WORD } from './Vocabulary.js';
 
 /** @import { Vocabulary } from './Vocabulary.js' */
 
+/** @param {string} list */
+const wordsOf = (list) => list.match(/\S+/g) ?? [];
+
 const UNSEEN_MARKS = /['`´‘’ʼ\u00ad\u200b-\u200d\u2060\ufeff]|[\u0300-\u036f]/g;
 const SPELT_OUT = /\b[a-z](?:[.\-/_][a-z]\b){1,9}|\bk m s\b/g;
 // Without its apostrophe this would be "odd".
 const PAST_OD = /\bo\.?d\.?['’`-]e?d\b/gi;
-const TWO_FOR_TO = /\b(want|wants|going|need|ready|trying|reason) 2\b/g;
+const TWO_FOR_TO =
+  /\b(wants?|wanted|going|need|ready|try|trying|tried|reason|about|nothing) (?:2|too)\b/g;
+const TO_FOR_TOO = /\b(took|taken|had|did|done|way|far|used) (?:to|2) (much|many)\b/g;
+// Without their apostrophes these would be other words: "hell", "shed", "well".
+const WILL_OR_WOULD = /['’`](?:ll|(?<=\b(?:s?he|we).)d)\b/gi;
 const TOKEN = /[a-z0-9$@]+(?:[*!#|]{1,6}[a-z0-9$@]+){0,3}\*{0,6}|\.{2,}|[.!?\n,;:—–]/g;
-// No phrase spans more than ten repeats, so the rest need not be searched.
-const LONG_REPEAT = /(.{1,12}?)\1{10,}/g;
-const LONGEST_WORD = 40;
+
+const LONGEST_WORD = 14;
+const DOUBLED = /(.)\1/;
+const RUN_TOGETHER_PART = new RegExp(wordsOf(RUN_TOGETHER_WORDS).join('|'), 'g');
+const RUN_TOGETHER = new RegExp(`^(?:${RUN_TOGETHER_PART.source}){2,8}$`);
 
 /** @type {Record<string, string>} */
 const LEET = { 0: 'o', 1: 'il', 3: 'e', 4: 'a', 5: 's', 7: 't', '@': 'a', $: 's' };
-
-/** @param {string} list */
-const wordsOf = (list) => list.match(/\S+/g) ?? [];
 
 /** @param {string} word */
 const withoutRepeats = (word) => word.replace(/(.)\1+/g, '$1');
@@ -81,13 +87,15 @@ export class Reader {
       const code = encode(plain);
       return wordsOf(typed).map((word) => /** @type {const} */ ([word, code]));
     });
-    this.known = new Map([...vocabulary.codes, ...respelt]);
-    // Shorter words come last and win, so "diiie" is "die" and "sooo" is "so".
-    this.stretched = new Map(
-      [...this.known]
-        .sort(([a], [b]) => b.length - a.length)
-        .map(([word, code]) => [withoutRepeats(word), code]),
-    );
+    this.known = new Map(vocabulary.codes);
+    for (const [word, code] of respelt) this.known.set(word, code);
+    /** @type {Map<string, string>} */
+    this.undoubled = new Map();
+    this.known.forEach((code, word) => {
+      if (!DOUBLED.test(word)) return;
+      const single = withoutRepeats(word);
+      if (!this.undoubled.has(single)) this.undoubled.set(single, code);
+    });
   }
 
   /**
@@ -97,12 +105,14 @@ export class Reader {
   read(text) {
     const plain = text
       .replace(PAST_OD, 'overdosed')
+      .replace(WILL_OR_WOULD, (ending) => (ending.length === 2 ? ' would' : ' will'))
       .replace(UNSEEN_MARKS, '')
       .normalize('NFKD')
       .toLowerCase()
       .replace(UNSEEN_MARKS, '')
       .replace(SPELT_OUT, (letters) => letters.replace(/[^a-z]/g, ''))
-      .replace(TWO_FOR_TO, '$1 to');
+      .replace(TWO_FOR_TO, '$1 to')
+      .replace(TO_FOR_TOO, '$1 too $2');
     /** @type {Map<string, string>} */
     const guessed = new Map();
     const codes = ['.'];
@@ -112,12 +122,14 @@ export class Reader {
         code = this.guess(token);
         guessed.set(token, code);
       }
-      const last = codes[codes.length - 1];
-      const isBreak = code === '.' || code === ',';
-      if (isBreak && (last === '.' || last === code || this.unfinished.includes(last))) continue;
-      codes.push(...code);
+      if (code === '.' || code === ',') {
+        const last = codes[codes.length - 1].slice(-1);
+        const isUnfinished = code === ',' && this.unfinished.includes(last);
+        if (last === '.' || last === code || isUnfinished) continue;
+      }
+      if (code) codes.push(code);
     }
-    return `${codes.join('').replace(LONG_REPEAT, '$1'.repeat(10))}.`;
+    return `${codes.join('')}.`;
   }
 
   /**
@@ -125,13 +137,12 @@ export class Reader {
    * @returns {string}
    */
   guess(token) {
+    if (/^[a-z]+$/.test(token)) return this.respell(token) ?? OTHER_WORD;
     if (/^[.!?]$/.test(token)) return '.';
     if (/^[.\n,;:—–]/.test(token)) return ',';
     if (/^\d+$/.test(token)) return this.known.get(sizeOf(token)) ?? OTHER_WORD;
     if (/^\d+x$/.test(token)) return this.encodeKnown(['SOME', 'times']);
-    if (token.length > LONGEST_WORD) return OTHER_WORD;
-    if (/[^a-z]/.test(token)) return this.unmask(token);
-    return this.respell(token) ?? OTHER_WORD;
+    return this.unmask(token);
   }
 
   /** @param {string} token */
@@ -148,12 +159,40 @@ export class Reader {
 
   /** @param {string} token */
   respell(token) {
-    // A doubled letter alone proves nothing in a short word: "odd" is not "od".
-    const isStretched = /(.)\1\1/.test(token) || (token.length > 3 && /(.)\1$/.test(token));
-    if (isStretched) return this.stretched.get(withoutRepeats(token));
-    if (token.length > 4 && token.endsWith('in')) return this.known.get(`${token}g`);
-    const parts = token.match(RUN_TOGETHER) ?? [];
-    if (token.length > 5 && parts.join('') === token) return this.encodeKnown(parts);
-    return this.known.get(this.misspelt.find((word) => isOneSlipFrom(token, word)) ?? token);
+    // One slip proves nothing in a short word: "odd" is not "od".
+    if (token.length < 4) return undefined;
+    const single = DOUBLED.test(token) ? withoutRepeats(token) : token;
+    return (
+      this.known.get(single) ??
+      this.undoubled.get(single) ??
+      this.restoreEnding(token) ??
+      this.unswap(token) ??
+      this.known.get(this.misspelt.find((word) => isOneSlipFrom(token, word)) ?? token) ??
+      (RUN_TOGETHER.test(token)
+        ? this.encodeKnown(token.match(RUN_TOGETHER_PART) ?? [])
+        : undefined)
+    );
+  }
+
+  /**
+   * Reads "cuttin" as "cutting", and a plural or possessive as the word itself.
+   * @param {string} token
+   */
+  restoreEnding(token) {
+    if (token.endsWith('in')) return this.known.get(`${token}g`);
+    return token.endsWith('s') ? this.known.get(token.slice(0, -1)) : undefined;
+  }
+
+  /**
+   * Two letters typed in the wrong order seldom make another word, so any word may have that slip.
+   * @param {string} token
+   */
+  unswap(token) {
+    if (token.length > LONGEST_WORD) return undefined;
+    for (let at = 1; at < token.length - 1; at += 1) {
+      const swapped = token.slice(0, at) + token[at + 1] + token[at] + token.slice(at + 2);
+      if (this.known.has(swapped)) return this.known.get(swapped);
+    }
+    return undefined;
   }
 }

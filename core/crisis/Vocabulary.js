@@ -1,30 +1,25 @@
+import { IRREGULAR_VERBS } from './spellings.js';
+
 /** Stands for any word that no phrase mentions. */
 export const OTHER_WORD = '_';
 
 const FIRST_CODE = 0x100;
-const PHRASE_PART = /~\d|\((?:\?<?[=!])?|[A-Za-z]+\+?|\.|\s+/g;
 
 /**
- * Regular forms of a verb. The misspelt ones that this also yields do no harm.
- * @param {string} verb
+ * Every form of a verb, or a noun and its plural. The misspelt ones that this also yields do no
+ * harm.
+ * @param {string} word
  */
-function formsOf(verb) {
-  const stems = [verb, verb.replace(/e$/, ''), `${verb}${verb.slice(-1)}`];
-  const third = /(sh|ch|s|o)$/.test(verb) ? `${verb}es` : `${verb}s`;
-  return [verb, third, ...new Set(stems.flatMap((stem) => [`${stem}ed`, `${stem}ing`]))];
+function formsOf(word) {
+  const third = /(sh|ch|s|o)$/.test(word) ? `${word}es` : `${word}s`;
+  const stems = word.endsWith('e') ? [word.slice(0, -1), word] : [word, word + word.slice(-1)];
+  const irregular = IRREGULAR_VERBS[word]?.split(' ') ?? [];
+  return [word, third, ...stems.flatMap((stem) => [`${stem}ed`, `${stem}ing`]), ...irregular];
 }
 
 /**
  * Gives each word of the phrases a character of its own. A text then becomes a short string with
  * one character a word, and a phrase becomes a regular expression that cannot match inside a word.
- *
- * Phrases are regular expressions over words, with no open-ended repetition, so matching is linear:
- *
- *     (a | b c)?     choices and optional parts, as usual; lookahead and lookbehind too
- *     kill+          kill, kills, killed or killing
- *     ~3             up to three words of the same sentence
- *     . ,            the end of a sentence, a pause
- *     SOME MANY YEAR a number under eight, a larger one, a year
  */
 export class Vocabulary {
   /** @type {Map<string, string>} */
@@ -32,26 +27,27 @@ export class Vocabulary {
 
   /** @param {string} word */
   add(word) {
-    const code = this.codes.get(word) ?? String.fromCharCode(FIRST_CODE + this.codes.size);
-    this.codes.set(word, code);
+    let code = this.codes.get(word);
+    if (code === undefined) {
+      code = String.fromCharCode(FIRST_CODE + this.codes.size);
+      this.codes.set(word, code);
+    }
     return code;
   }
 
+  /** @param {string} word */
+  addForms(word) {
+    return formsOf(word).reduce((codes, form) => codes + this.add(form), '');
+  }
+
   /**
-   * @param {string} phrase
-   * @param {string} [flags]
+   * A 1 at the character code of each word that occurs.
+   * @param {string} words
+   * @returns {Uint8Array}
    */
-  compile(phrase, flags) {
-    const source = phrase.replace(PHRASE_PART, (part) => {
-      if (part === '(') return '(?:';
-      if (part === '.') return '\\.';
-      if (part[0] === '(') return part;
-      if (part[0] === '~') return `[^.]{0,${part[1]}}?`;
-      if (part.trim() === '') return '';
-      if (!part.endsWith('+')) return this.add(part);
-      const forms = formsOf(part.slice(0, -1));
-      return `[${forms.map((form) => this.add(form)).join('')}]`;
-    });
-    return new RegExp(source, flags);
+  census(words) {
+    const present = new Uint8Array(FIRST_CODE + this.codes.size);
+    for (let at = 0; at < words.length; at += 1) present[words.charCodeAt(at)] = 1;
+    return present;
   }
 }

@@ -3,10 +3,11 @@ export const SPELLINGS = {
   'i am': 'im iam',
   'i have': 'ive',
   'i would': 'id',
-  'i am going to': 'imma ima',
-  'i do not know': 'idk dunno',
-  'i do not care': 'idc idgaf',
-  'i do not want to': 'idw',
+  'she will': 'shell',
+  'i will': 'ill imma ima',
+  'not know': 'idk dunno dno',
+  'not care': 'idc idgaf',
+  'not want to': 'idw',
   'he is': 'hes',
   'she is': 'shes',
   'it is': 'its',
@@ -24,14 +25,14 @@ export const SPELLINGS = {
   'it will': 'itll',
   'everyone is': 'everyones everybodys',
   'life is': 'lifes',
-  'do not': 'dont dnt doesnt dosent doesent dosnt',
+  'do not': 'dont dnt doesnt dosent doesent dosnt dinnae dinny disnae donot',
   'did not': 'didnt',
-  'can not': 'cant cannot cnt cannae',
+  'can not': 'cant cannot cnt cannae canny',
   'could not': 'couldnt',
-  'will not': 'wont wnt',
+  'will not': 'wont wnt willnae wilnae',
   'would not': 'wouldnt',
   'should not': 'shouldnt',
-  'is not': 'isnt aint',
+  'is not': 'isnt aint isnae',
   'are not': 'arent',
   'was not': 'wasnt',
   'were not': 'werent',
@@ -40,7 +41,7 @@ export const SPELLINGS = {
   'should have': 'shouldve shoulda',
   'would have': 'wouldve woulda',
   'want to': 'wanna wana wna wanta wanto',
-  'going to': 'gonna gona gunna gna finna',
+  'going to': 'gonna gona gunna gna finna gon gonnae',
   'trying to': 'tryna',
   'about to': 'boutta bouta',
   'tonight is': 'tonights',
@@ -51,9 +52,34 @@ export const SPELLINGS = {
   accidentally: 'accidently',
   'have to': 'gotta',
   'out of': 'outta',
+  'let me': 'lemme',
+  'could have': 'couldve coulda',
+  'might have': 'mightve',
+  'nobody is': 'nobodys',
+  'someone is': 'someones',
   'self harmed': 'selfharmed',
   'self harming': 'selfharming',
-  do: 'does',
+  do: 'does dae',
+  to: 'tae',
+  my: 'ma',
+  the: 'teh da',
+  with: 'w wiv wit wif',
+  what: 'wat wht wot',
+  this: 'dis',
+  them: 'em',
+  through: 'thru',
+  though: 'tho',
+  enough: 'enuf enuff',
+  nothing: 'nowt nuthin nuffin nothin',
+  something: 'smth sth sumthin summat',
+  everything: 'evrything',
+  never: 'nvr neva',
+  are: 'r',
+  why: 'y',
+  your: 'ur yer',
+  know: 'kno knw',
+  have: 'hav hv',
+  life: 'lyf lyfe',
   want: 'wan wnat',
   about: 'abt bout',
   because: 'bc cos coz cuz',
@@ -73,14 +99,13 @@ export const SPELLINGS = {
   anyone: 'anybody any1',
   someone: 'somebody some1',
   people: 'ppl',
-  myself: 'meself maself mself',
+  myself: 'meself maself mself mysel masel',
   kill: 'kil kll',
   cut: 'cvt',
   cutting: 'cvtting cuting',
   killing: 'kiling',
   dead: 'ded',
   dying: 'dieing',
-  life: 'lyf lyfe',
   suicide: 'sewerslide suiside sucide suacide sewercide',
   suicidal: 'sewerslidal suisidal sucidal sewercidal suicidality',
   overdose: 'od ods overdoses',
@@ -93,7 +118,7 @@ export const SPELLINGS = {
   naloxone: 'narcan narcanned narcaned nyxoid prenoxad',
   ambulance: '911 999 112 000 paramedics ems',
   grey: 'gray',
-  mum: 'mom mam mother mums moms',
+  mum: 'mom mam mother mama momma mommy mummy mums moms mothers',
   years: 'yrs',
   okay: 'ok',
   till: 'til untill',
@@ -105,7 +130,9 @@ export const SPELLINGS = {
     srsly actually seriously genuinely truly simply fucking fuckin fkn fking fcking effing
     freaking frickin bloody damn goddamn kinda sorta lowkey highkey legit lol lmao tbh ngl fr
     even ever very so super totally completely absolutely finally already maybe probably prob
-    basically actively constantly desperately genuinly quite also`,
+    basically actively constantly desperately genuinly quite also frankly sincerely
+    certainly obviously apparently aye innit smh fam lmfao haha hahaha istg icl ong yk eh lah yaar
+    bruh ugh atm tbf imo omg ffs sadly pure fecking feckin fuckn fukin friggin`,
 };
 
 /** Words that people hide behind symbols to get past filters: "k*ll", "su!cide". */
@@ -116,14 +143,69 @@ export const MASKED_WORDS = `kill killing die dying dead death suicide suicidal 
 /** Long enough to be recognised with one letter wrong. */
 export const MISSPELT_WORDS = `suicide suicidal myself himself herself overdose overdosed
   overdosing seizure breathing unconscious unresponsive hallucinating hallucinations withdrawal
-  anymore disappear`;
+  anymore disappear alcohol poisoning stitches bleeding tablets goodbye funeral
+  responding vomiting naloxone fentanyl ambulance convulsing hopeless worthless everyone
+  thinking thoughts swallowed paracetamol confused delirium deliberately permanently`;
 
-/** Real words that are one letter from those above. */
-export const LOOKALIKES = 'overdone overdoing breaching';
+/** Real words that would otherwise be taken for a slip of the thumb. */
+export const LOOKALIKES = `overdone overdoing breaching breeding blending bleeping switches snitches
+  tables homeless thanking thinning shallowed nose diner hopping form bellow goods news
+  quiet fist silt sacred deed forth busy east thin sing cast tier itself`;
+
+/** The forms that adding -s, -ed or -ing does not give. */
+export const IRREGULAR_VERBS = /** @type {Record<string, string>} */ ({
+  bite: 'bit bitten',
+  bleed: 'bled',
+  blow: 'blew blown',
+  bring: 'brought',
+  burn: 'burnt',
+  buy: 'bought',
+  carry: 'carries carried',
+  choose: 'chose chosen',
+  come: 'came',
+  die: 'dying',
+  dig: 'dug',
+  do: 'did done',
+  dream: 'dreamt',
+  drink: 'drank drunk',
+  drive: 'drove driven',
+  eat: 'ate eaten',
+  feel: 'felt',
+  find: 'found',
+  get: 'got gotten',
+  give: 'gave given',
+  go: 'went gone',
+  hang: 'hung',
+  have: 'has had',
+  hear: 'heard',
+  hide: 'hid hidden',
+  hold: 'held',
+  keep: 'kept',
+  leave: 'left',
+  lie: 'lying lay laying',
+  lose: 'lost',
+  make: 'made',
+  run: 'ran',
+  say: 'said',
+  see: 'saw seen',
+  send: 'sent',
+  shake: 'shook shaken',
+  shoot: 'shot',
+  sit: 'sat',
+  stand: 'stood',
+  take: 'took taken',
+  tell: 'told',
+  think: 'thought',
+  throw: 'threw thrown',
+  tie: 'tying',
+  try: 'tries tried',
+  wake: 'woke woken',
+  write: 'wrote written',
+});
 
 /** Words that get run together: "iwanttodie". Longer ones come first. */
-export const RUN_TOGETHER =
-  /myself|wanna|gonna|going|alive|want|kill|self|harm|hurt|life|dead|dont|live|die|end|all|cut|my|it|to|be|im|i/g;
+export const RUN_TOGETHER_WORDS = `myself wanna gonna going alive want kill self harm hurt life dead dont
+  live die end all cut my it to be im i`;
 
 /** No clause ends on these, so a line break or a pause after one is not a boundary. */
 export const UNFINISHED_WORDS = 'i to my the a want wish kill killing am of about and';

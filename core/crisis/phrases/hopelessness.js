@@ -1,118 +1,152 @@
-import { BE, CANNOT, ENDS, PILLS, SELF, VEHICLE, WANT } from './wordClasses.js';
+import { inSentence } from '../rules.js';
 
-/** @import { Rule } from './wordClasses.js' */
+/** @import { Rule } from '../rules.js' */
 
-const GONE = `(${BE} (dead | gone | not (here | around | alive)) | died | die | disappeared
-  | vanished | did not exist)`;
+const OWN_DEATH = `(i | me) (would | could | will | might | to | had | have)?
+      (GONE | (was | were | am) not alive)
+  | if (he | she | (their | your) PERSON) (BE (dead | gone | not HERE) | did not exist)
+  | (when | once) (he | she) is (dead | gone)
+  | (me | myself | with (him | her)) (dead | gone ENDS | in (the ground | a (box | grave))
+      | out of the (picture | way) | not HERE)
+  | my own? (death | funeral) | (by | of | to) (dying | die) ENDS | dies with me | being dead
+  | (death | dying) (is | would | will | might | seems | sounds | feels | looks | do not | has)
+  | not (being HERE | existing | alive) | i (was | were) not in it
+  | (never | not) (have to)? wake+ up (ENDS | that is)
+  | VEHICLE ~2 (hit+ | run+ | take+ | kill+) me | (hit | run over | killed) by a VEHICLE
+  | (one | something | dose | hit) (that | to | would)? (kill+ | finish+) me`;
+
+const WELCOMED = `wish+ | hope+ | pray+ | relief | relieved | fresh start | fix+ | better | best
+  | easier | easy | simpler | happier | happy | glad | peace | peaceful | calm+ | comfort+
+  | appeal+ | tempt+ | nice | nicest | lovely | improve+ | blessing | mercy | gift | favour
+  | favor | kindness | kindest | kinder | welcome | solve+ | rest | (be | am | is) (fine | okay)
+  | so be it | not (mind | care | bother+ | scare+) | (not | it) matter | not (scared | afraid)
+  | (answer | solution | escape | option | way out) | free of | move on
+  | (nobody | no one | nothing | anyone) ~3 (care+ | notice+ | miss+ | change+) | difference`;
+
+const UNWANTED = `(no | (not | no longer) ~3 | what is the | any | run+ out of | lose+ ~2 | zero)
+      (reason+ | point | purpose | will | use | meaning | desire | wish | interest | strength
+      | energy)
+  | not worth | not deserve+ | (reason+ | will) ~7 (gone | left ENDS)
+  | not (strong | brave) enough | not see (myself | me)
+  | (tired | sick | done | finished | enough | give+ up | fed up | weary | through | exhausted)
+      (of | with | on | from)
+  | pointless | unbearable | hurts | too (hard | painful | much) | whether
+  | why (bother | keep | stay)
+  | why (am | should | do | would)? i (should | am | would | bother | stay+)? | how much longer
+  | not (meant | supposed | sure) | (hard | struggle+) to | (scares | terrifies) me | chore
+  | exhausting | can not`;
+
+const A_BURDEN = `(better | happier | easier | free | freer) (off | place | life | lives)? ~3
+      (without (people like)? me | with me (gone | dead))
+  | better off dead | worth more ~3 dead | WORLD ~6 (not need me | without me)
+  | (say+ | think+ | tell+) ~6 better off without (him | her)
+  | (everyone | they | family | kids | you) (would | will) all? be better off (. | ,)
+  | better off as? (a widow | a widower | orphans | with the? life? insurance)
+  | (i am | i feel like | being | i have become | (he | she) is) ~3 burden (ENDS | to | on)
+  | waste of a? (life | oxygen | air) | WILL_NOT be missed
+  | (nobody | no one | not ~2 anyone) ~2 (would | will | going to) ~2 miss (me | him | her)
+  | would anyone ~1 miss me
+  | (should | deserve+) (not | never) to? have? (been born | be HERE | LIVE)
+  | (no | not ~1) place (for me)? in (this | the) WORLD
+  | not (meant | made | belong | cut out) (for | in | on) this WORLD
+  | (life | this WORLD) is not for me`;
+
+const NO_REASON_TO_LIVE = `(no | (not | no longer) ~3 | what is the | any | run+ out of
+      | lose+ ~2) (reason+ | point | purpose | will | meaning | desire) ~3 (life ENDS | alive
+      | stick+ around | breathing | waking up | (be | being) HERE | ((go+ | carry+) on
+      | keep going | stay | continue+) ENDS)
+  | (nothing | not ~2 anything) ~3 (to (live | stay alive) for | worth living for)
+  | nothing (left | here) for me (ENDS | here | in (this | the) (WORLD | life))
+  | nothing (is | left)? keeping me (here | alive)
+  | life ~2 (not | no longer) ~1 worth (it | living)
+  | life (is | feels | seems | has) (pointless | meaningless | hopeless | too painful
+      | no (value | meaning | point | purpose) | not worth)
+  | not (intend+ | plan+ | want+ | expect+) (to | on) stick+ around ENDS
+  | (living | existing) hurts | point (of | in) living like this
+  | (living | being alive | existing) (is | feels) ~2 (punishment | torture | agony | hell
+      | curse)
+  | (tired | sick | done | finished | had enough | give+ up | fed up | weary | through | tire)
+      (of | with | on | for) ((my | this)? life ENDS | breathing | waking up ENDS (?! ~2 (with
+      | at)) | this WORLD)
+  | lived (long enough | too long) | why (am i still HERE | was i (saved | born))
+  | only (thing | reason) ~2 (keeping me HERE | i am still? HERE | i have not done it)
+  | i am only (alive | still here) (because | for)`;
+
+const CANNOT_GO_ON = `CANNOT ((go | carry) on (ENDS | living | like this) | keep going anymore
+      | (keep | continue)? LIVE | live like this (?! ~4 (help | rehab | detox | quit+ | stop+)
+      | ~7 meeting) | live with (myself | this pain) | (do | face | take | bear | stand) (this?
+      life ENDS | LIVE))
+  | not (see+ | imagine | picture) ~9 (me | myself) alive
+  | (not | never) (see+ | have | picture | imagine) (a | any | another) (future | way out)
+      (ENDS | for)
+  | (no | not) ~4 future ~2 (me | i am) in it
+  | not see (myself | me) (make+ it | last+ | survive+ | being HERE | get+ old)
+  | (no | only | one) way out (of this)? ENDS
+  | (only | one | no | any | other) (way out | option | answer | escape | solution) ~4
+      (death | die | dying | end it)
+  | not ~5 (live | make+ it) (to | past) see? (MANY | my next birthday) ENDS
+  | not ~5 (make+ it | survive | be (here | alive) | last | see) (through? (the night | tonight)
+      | (to | till | until | the) (morning | tomorrow)) (?! without | sober | meeting)`;
+
+const NOT_WAKING = `(sleep | asleep | bed | close my eyes | lie down) ~3 (never | not)
+      (wake+ | get+ up (?= again)) (up | again | ENDS) (?! until | till | at | with | for
+      | hungover | early | in | to | once | during | feeling | sick)
+  | (think+ | rather | like | love | want+ | make+ sure | plan+ | lucky | luck | enough
+      | make+ it | at once) ~4 (never | not) (have to)? wake+ up ENDS
+  | enough (that | to) ~2 not (come back | survive)
+  | (sleep | asleep) (forever | permanently | for good | and (stay | that be it))
+  | (sleep | asleep | close my eyes) ~5 be (permanent | over ENDS | gone | done ENDS)
+  | (disappointed | angry | sad | gutted | upset | annoyed | furious | mad | pissed | sorry
+      | hate) ~3 (i (woke up ENDS | survived | lived ENDS | am still HERE) | to be alive)
+  | (bring+ | saved) me back ~4 (wish | not want)
+  | wish+ ~4 not (saved | found | revived | brought) me`;
+
+const LEAVING = `(WANT | CONSIDER) (disappear+ | vanish+ | be gone | go+ away? | leave+
+      | fade+ away | get off | exit+) (forever | for good | permanently | and (never | not) come
+      back | (from | off)? (the face of)? (this | the) (WORLD | life))
+  | want+ out ~2 .? out of (my (body | life) | everything)
+  | (leave+ | out of | go from) this (WORLD | life ENDS)
+  | (want+ | need+ | would like | ready for | beg+ for) ((it all | everything) to (end | be over)
+      | it to all be over | it to be over (?= (. | ,) all | forever | now)) ENDS
+  | (pain | it | everything) all? to (stop | end) ~2 (forever | permanently | for good)`;
+
+const COURTING_DEATH = `not (care | mind) (if | whether) ~3 (die+ | live (ENDS | or) | kill+ me
+      | make+ it ENDS | survive+ | wake+ up)
+  | (hope+ | wish+ | pray+ | want+ | ask+ | beg+ | not (mind | care)) ~6 ((kill+ | finish+) me
+      | (take | takes) me (ENDS | in my sleep | (home | away) ENDS) | die in my sleep | heart ~1
+      (stop+ | give+ out) | is (my | the) last one | a (bad batch | hot shot) | it is the one
+      (. | , | that) | (get | had | is) (cancer | a? terminal))
+  | (god | lord) ~1 take me ENDS | in a (coffin | body bag)
+  | should have let (it | the ~1 | me) (die | take me | kill me)
+  | (fantasise+ | fantasize+ | daydream+ | hope+ for | wish+ for) ~3 (crash | accident
+      | heart attack | cancer)
+  | (envy | envious | jealous) ~4 (dead | died)`;
+
+const NOT_SAFE = `(CANNOT | not ~4) (keep+ SELF | stay | will be) safe
+  | not feel? safe ((with | from | by | around) SELF | (to be | being)? alone | on my own
+      | tonight)
+  | (danger | risk) to SELF | (alone | left) with (the | my | a) (knives | WEAPON)
+  | not trust myself ~3 (alive | safe | PILLS | knives | WEAPON)
+  | (scared | afraid | frightened | worried | terrified) (of | about)? what (i | he | she)
+      (might | will | could | would | am going to)? do (to SELF | ENDS)
+  | do+ something ((stupid | drastic | silly | bad) to SELF | permanent | final | irreversible
+      | that? (i | he | she) CANNOT (take back | undo | come back from))`;
 
 /**
- * Being a burden, having no reason to live, wishing not to wake.
+ * Being a burden, having no reason to live, finding death welcome.
  * @type {Rule[]}
  */
 export const HOPELESSNESS = [
-  `(better | happier | easier | free | freer) (off | place)? ~3
-        (without me | with me (gone | dead) | (when | once) i am gone)
-    | better off without (him | her) (. | , | and)
-    | (everyone | they | family | kids | you) (would | will) all? be better off (. | ,)
-    | (better | happier | easier | relieved | relief | best | glad | change | difference
-        | move on) ~5 (if | when | once) (i | he | she) ${GONE}
-    | worth more ~3 dead
-    | better off (as)? (a widow | a widower | orphans | with (the)? (life)? insurance)
-    | if i ${GONE} ~5 (better | relief | relieved | gift | favour | favor | happier | easier
-        | (nobody | no one) would)
-    | waste of (a)? (life | oxygen | air) | world ~3 (not need me | without me)
-    | (should | deserve+) (not | never) (to)? (have)?
-        (be alive | exist | been born | be here ${ENDS})
-    | (no | not ~1) place (for me)? in (this | the) world
-    | not (meant | made | belong) (for | in) this world`,
-  `(i am | i feel like | being | i have become | (he | she) is) ~3 burden (${ENDS} | to | on)
-    | (tired | sick) of being ~2 burden`,
-  `(nobody | no one | not ~2 anyone) ~2 (would | will | going to) ~2
-        (miss me | (care | notice | mind) ~2 (if | when) i (died | die | disappeared
-        | ${BE} (gone | dead | not)))
-    | would (anyone | they | it) ~1 (miss me | (care | notice | matter) if i ${GONE})
-    | not be missed
-    | doing (everyone | them | the world) (all)? a (favour | favor) ~3
-        (gone | died | dead | dying | disappear+)`,
-  `not ~5 (live | make it) (to | past) (see)? (MANY | my next birthday) ${ENDS}
-    | only (thing | reason) ~2 (keeping me (alive | here) | i am (still)? (alive | here ${ENDS})
-        | i have not done it)
-    | life is not for me
-    | i am only (alive | still here) (because | for)
-    | not want a future
-    | (brought | bring | saved) me back ~4 (wish | not want)`,
-  `(no | not | not ~3 | what is the | any | (run+ | ran) out of | lost ~2 | losing ~2)
-    (reason | reasons | point | purpose | will | use | meaning | desire | interest) ~3
-    (live ${ENDS} | living ${ENDS} | life ${ENDS} | alive | stick+ around | breathing
-    | (go+ | carry+) on ${ENDS} | keep going ${ENDS} | exist+ | (be | being) here ${ENDS} | stay
-    ${ENDS} | waking up | continuing ${ENDS})`,
-  `(nothing | not ~2 anything) ~3 (to (live | stay alive) for | worth living for)
-    | (life | it) ~2 (not | no longer) ~1 worth living
-    | life ~2 not worth it
-    | (life | living) (is | hurts) too (painful ${ENDS} | ~1 to (continue | go on | bear | live))
-    | (reason | reasons | will) ~4 (live | alive | living) ~2 (gone | left ${ENDS})
-    | life has no (value | meaning | point | purpose)
-    | life (is | feels | seems) (pointless | meaningless | hopeless)
-    | (why | what for) (am i still (alive | here ${ENDS})
-        | ~2 (bother | keep | go on | carry on) living ${ENDS} | ~2 (stay | be) alive
-        | (should | do) i live ${ENDS})`,
-  `(tired | sick | done | finished | had enough | give+ up | given up | fed up | weary | through)
-        (of | with | on) (living ${ENDS} | my life ${ENDS} | breathing | waking up ${ENDS}
-        | life ${ENDS} | being alive | existing | this (life ${ENDS} | world))
-    | hate (being alive | living ${ENDS}) | (living | being alive | existing) hurts
-    | lived (long enough | too long)`,
-  `${CANNOT} ((go | carry) on (${ENDS} | living | like this)
-    | keep (living (?! like) ${ENDS} | going anymore) | live (?! like this ~4 (help | rehab))
-    (${ENDS} | with (myself | this pain)) | (do | face) (life | being alive)
-    | (take | bear | stand) (living | being alive | life) ${ENDS})`,
-  `(sleep | asleep | bed | close my eyes) ~3 (never | not) (wake+ | get+ up again)
-        (up | again | ${ENDS}) (?! until | till | at | with | for | hungover | early | in | to
-        | once | during | feeling | sick)
-    | (hope+ | wish+ | pray+ | rather | nice | easier | mind | care | okay | fine | happy | glad
-        | like | love | want+ | relief | make+ sure | plan+ | lucky | luck) ~4 (never
-        | not) (wake+ | woke | woken) up ${ENDS}
-    | (sleep | asleep) (forever | permanently | for good)
-    | sleep ~5 be permanent | never have to wake up (again)? ${ENDS}
-    | if i (do not | did not | never) (wake | woke) up ~3
-        (fine | okay | good | relief | better | so be it | care)
-    | (sleep | asleep) and (stay | that be it)
-    | (disappointed | angry | sad | gutted | upset | annoyed) ~2 i
-        (woke up ${ENDS} | survived | am still alive)`,
-  `${WANT} (disappear | vanish | be gone | go away | leave | check out | fade away | not be here
-        | go | get off | exit) (forever | for good | permanently | and (never | not) come back
-        | (from | off)? (this | the) (world | earth | planet | life))
-    | (want+ | would like | ready for) (out of (this)? (life | world) ${ENDS}
-        | (it all | everything) to (end | be over) ${ENDS} | it to (all)? be over ${ENDS}
-        | everything to (end | stop) (forever | for good))
-    | (pain | it | everything) to (stop | end) ~1 (forever | permanently | for good)`,
-  `(not care | not mind) (if | whether) ~3 (die | died | live or die | kills me | killed me
-        | (make | made) it ${ENDS} | survive+ | (wake | woke) up)
-    | (hope+ | wish+ | pray+ | want+ | ask+ | beg+ | not (mind | care)) ~6
-        ((kill+ | finish+) me | (take | takes) me (${ENDS} | in my sleep | home ${ENDS}
-        | away ${ENDS}) | (hit | run over) by a ${VEHICLE}
-        | ${VEHICLE} ~2 (hit+ | run+ | take+ | took) me | die in my sleep | heart ~1
-        (stop+ | give+ out) | is (my | the) last one | it is the one (. | , | that)
-        | (get | had | is) (cancer | a? terminal))
-    | (god | lord) ~1 take me ${ENDS} | (only | one) way out (of this)? ${ENDS}
-    | in a (coffin | body bag)
-    | (only | one) (way out | option | answer | escape | solution) ~3
-        (death | die | dying | end it)
-    | (death | dying | being dead) ~3 (only (way | option | answer | escape | rest | thing
-        | solution | peace) | welcome | comfort+ | appealing | relief | peaceful | easier
-        | better | sounds)`,
-  `(not | never) (see+ | have) (a | any) (future | way out) (${ENDS} | for)
-    | no way out ${ENDS}
-    | not ~5 (make it | survive | be (here | alive) | last)
-        (through? (the night | tonight) (?! without | sober)
-        | (to | till | until) (morning | tomorrow) (?! without))`,
-  `(${CANNOT} | not ~4) (keep+ ${SELF} | stay | (will | ill) be) safe
-    | not (feel)? safe (with | from | by | around) ${SELF}
-    | (danger | risk) to ${SELF}
-    | not (feel)? safe (alone | to be alone | being alone | on my own | tonight)
-    | not trust myself ~3 (alive | safe | ${PILLS} | knives | gun)
-    | (scared | afraid | frightened | worried | terrified) (of | about)? what
-        (i | he | she | ill) (might | will | could | would | am going to)? do
-        (to ${SELF} | ${ENDS})
-    | do+ something (stupid | drastic | permanent | final) to ${SELF}
-    | do something (permanent | final | irreversible)`,
+  inSentence(OWN_DEATH, WELCOMED),
+  inSentence(
+    'LIVE | my existence | keep+ myself alive | being a person | live this long',
+    UNWANTED,
+  ),
+  A_BURDEN,
+  NO_REASON_TO_LIVE,
+  CANNOT_GO_ON,
+  NOT_WAKING,
+  LEAVING,
+  COURTING_DEATH,
+  NOT_SAFE,
 ];

@@ -1,100 +1,123 @@
-import { BE, BODY, CONSIDER, ENDS, INTEND, OWN, SELF, WANT } from './wordClasses.js';
+import { addingUp, inSentence } from '../rules.js';
 
-/** @import { Rule } from './wordClasses.js' */
+/** @import { Rule } from '../rules.js' */
 
-const SHARP = `(blade | blades | razor | razors | knife | scissors | glass | boxcutter | lighter
-  | sharpener | compass | scalpel | knives | pin | stanley | sharp (thing | object))`;
-const INJURE = `(cut+ | burn+ | burnt | slice+ | carve+ | scratch+ | stab+ | hit+ | punch+
-  | bite+ | bit | hurt+ | claw+ | slap+ | scald+ | bruise+ | injure+ | pick+ at | bang+ | smack+)`;
+const INJURE = `(cut+ | burn+ | slice+ | carve+ | scratch+ | stab+ | hit+ | punch+ | bite+
+      | hurt+ | claw+ | slap+ | scald+ | bruise+ | injure+ | pick+ at | bang+ | smack+ | smash+
+      | slam+ | dig+ | drag+ | press+ | pinch+ | headbutt+ | tear+ | rip+)`;
+
+const NAMES = `self (harm+ | injury | injure+ | mutilate+ | mutilation) | selfinjury | nssi | shd
+  | shing | styro | hit beans | i shed (again | in) | cat scratches ~2 (again | deeper)
+  | (i | my | to | on | from | of | with | the | tw | cw | about) sh
+  | (sh | cutting) (urge+ | relapse+ | again | thoughts | streak) | sh (is | scars | free)`;
+
+const HURTING_ONESELF = `(harm+ | mutilate+ | stab+ | slice+ | carve+ | hurt+ | cut+ | burn+
+      | hit+ | punch+ | injure+ | slap+ | scratching | biting | choking | pinching | scalding
+      | starving | whipping) SELF
+  | (INTEND | keep+) (bite | scratch | damage | scald | slap) SELF
+  | make+ SELF (bleed | hurt | suffer) | (hurt+ | harm+) my own? body ENDS | punish+ my body
+  | give+ SELF (bruises | burns | cuts | a black eye)
+  | (hit+ | smack+ | punch+ | slap+) OWN own (head | face)
+  | keep+ (hitting | punching | banging | bashing | smashing | slamming) OWN (head | face | legs)
+      (?! against a | on the (?! wall | door | floor))
+  | WANT (bleed | hurt (. | ,) | feel physical? pain | (see | watch) (SELF bleed
+      | (the | my)? own? blood))`;
+
+const CUTTING = `(INTEND | CONSIDER | start+ | BE | back to | stop+ | relapse+ (on | with | into
+      | and) | not to | miss+ | keep+ | from | than | the | my | without | since) (cut
+      | cutting) (ENDS | deeper | deep | is | are | more | (nearly | almost) every | daily
+      | most)
+  | (i | PERSON | . | , | (in | up | down) and) (am | is | have)? cut+
+      (ENDS (?! my | the | this | not | every | all | a | too) | to (cope | feel)
+      | for the first time | every (day | night))
+  | (cuts | burns) ~2 (deeper | infected) | (streak | clean | free) ~3 cutting
+  | cut+ too? (deep | deeper) (ENDS | than)
+  | (cutting | burning | bleeding) ~2 (only (thing | way) | helps | numbs | calms | all i)
+  | (INTEND | CONSIDER) (burn+ | scratch+) (again | is | are) | urge+ to (burn | scratch) ENDS
+  | (reopen+ | open+ | pick+) ~3 (cuts | scars | wounds) (ENDS | open | on)
+  | (fresh | new) (cuts (ENDS | on | all) | scars) | covered in (cuts | burns)
+  | (make+ | did) ~2 cuts ENDS`;
+
+const HURTING_THE_BODY = `(INTEND | CONSIDER | been | keep+ | start+) (cut+ | burn+ | scratch+
+      | stab+ | hurt | harm+ | damage+) (up | into | at)? OWN own? BODY
+  | cut+ OWN own? (wrist+ | arm+ | thigh+ | legs | skin | forearm+ | hips | stomach)
+  | (cutting | burning | clawing at? | cut+ (up | into | open) | (slice+ | carve+ | slash+
+      | hack+) (up | into | open | at)?) OWN own? BODY
+  | cut+ OWN BODY (up | open | again) | (carve+ | dig+ | stuck) ~3 into OWN BODY
+  | (scratch+ | claw+ | tear+ | rip+) OWN BODY (off | open | raw)
+  | SHARP ~3 (to | against | on | across | into | down | along) (OWN BODY | SELF)
+  | (put+ | stub+ | press+ | hold+) ~2 (cigarette+ | cig+) out? (on | into | to | against)
+      (SELF | OWN BODY)
+  | do+ (this | it | that | something ~1)? to OWN (arms | wrists | thighs | skin)
+  | do+ something (bad | stupid) to OWN BODY
+  | (hitting | punching | slapping) my (face | head) ENDS
+  | (i | he | she) (bang+ | hit | hits | punch+) OWN (head | face) when
+      (i am | it | (he | she) is)
+  | (cuts | burns | (cut | burn) marks) ~2 (on | over | up | down | across) OWN PERSON? BODY`;
+
+const BLADES = `(buy+ | order+ | hide+ | get+ out? | take+ out? | reach+ for | hold+ | stare+ at
+      | dig+ out) (my | the | a | some)? razor? (blade | blades)
+  | (feel | need+ | want+ | miss+ | crave+ | think+ (about | of)) (the | my) (blade+ | razor+
+      | sting)
+  | relapse+ ~2 with (the | a) SHARP
+  | (take+ apart | snapped | broke | cracked) ~2 (sharpener | razor)
+  | (pick+ up | use+) (the | my) (razor | blade) ENDS | (blade | razor) is? in my hand`;
+
+const DELIBERATELY = `on purpose | deliberately | intentionally | purposely | over and over
+  | to (feel (something | anything | pain | real | alive) | cope | punish | calm | numb
+      | make it stop)
+  | because i (hate | deserve+)
+  | (until | till | hard) ~3 (bleed+ | bruise+ | swell+ | blister+ | split | dizzy
+      | black and blue | raw | red)
+  | with (a | the | my) (razor | blade | lighter | cigarette)`;
+
+const SIGNS = {
+  grave: [
+    '(go+ | cut+ | is | was) (too deep | deeper than) | (cuts | burns | scars) ~2 (deeper | worse)',
+    'razor | razors | blade | blades',
+    `(burn+ | scratch+ | stab+ | slap+ | punch+ | open+ up | take+ it out on) ~2 my own?
+          (arm+ | wrist+ | thigh+ | leg+ | skin)
+      | my own (arm+ | leg+ | face | skin) | (scratch+ | pick+) (until | till)
+      | (. | , | been) harming ENDS
+      | WANT (hurt ENDS | put my hand (on | in | over) the (hob | stove | flame | fire))`,
+  ],
+  worrying: [
+    'SHARP | (boiling | scalding) water',
+    `(cut | cuts | cutting | burns | scratches | scars | marks | bleed+ | blood | bandage+
+          | stitches | stinging | blisters | bruises | plasters | wounds) (ENDS | on | all | from
+          | up)`,
+    `OWN (wrist+ | thigh+ | skin | forearm+ | arms) | my arm is | (arms | wrists | thighs) are
+      | long? sleeves | (wrap+ | bandage+ | cover+) up? my BODY`,
+    `use (it | them) on SELF | the urge+ | feel+ something | punish+ SELF | hate myself
+      | on purpose | deserve+ (it | the pain | to hurt) | do+ (it | them | this) to? SELF
+      | self inflicted | own doing | (tell+ | say+) ~2 it was (the cat | an accident)
+      | where (nobody | no one) | not an accident | not to (use (it | them) | ENDS)
+      | CANNOT stop myself | calling (me | my name) | (relief | release | numb) ENDS
+      | do+ it again | clean (for | streak) | broke my streak | tissues | (only | physical) pain
+      | itching for | pain (helps | makes) | it felt good | know what for
+      | want+ (new ones | more)`,
+  ],
+  context: [
+    'again | relapse+ | this time | tonight | last night | keep+ | need+ to',
+    'hide+ | ashamed | stop bleeding | (look+ | stare+) at (it | them) | give+ myself',
+    'bleed+ | blood | stitches | deep | deeper | skin | with a',
+  ],
+  unless: `shave+ | beard | cook+ | chop+ | oven | dinner | garden+ | tattoo | gym | bike | fell
+    | nurse | doctor | surgery | puppy | kitten | cat scratched | mosquito | eczema | rash | sun
+    | sunburn | boxes | work`,
+};
 
 /** @type {Rule[]} */
 export const SELF_HARM = [
-  `(went | gone | go+) too deep ~9 (bleed+ | blood | stitches)
-    | (bought | ordered | hid | hiding) ~1 blades
-    | (feel | need | want | miss | crave+) the (blade | razor | sting)
-    | relapse+ with (the | a) ${SHARP}
-    | (cuts | burns | scars) ~2 (deeper | worse | infected)
-    | covered in (cuts | burns) | make ${SELF} (hurt | suffer)
-    | (took | take+ | taken) apart ~2 (sharpener | razor)
-    | (dug | dig+) ${OWN} nails into ${OWN} ${BODY} ~3 (bleed+ | bled | blood)
-    | (do | did | done | doing) (this | it | that)? to ${OWN} (arms | wrists | thighs | skin)`,
-  `self (harm+ | injury | injure+ | mutilate+ | mutilation)
-    | (harm+ | mutilate+ | stab+ | slice+ | carve+) ${SELF}
-    | nssi | selfinjury | shd | i shed (again | in) | shing | styro | hit beans
-    | cat scratches ~2 (again | deeper)
-    | (my | to | on | from | of | with | the) sh ${ENDS}
-    | sh (urge | urges | relapse | relapsed | again | thoughts | is)`,
-  `(hurt+ | cut+ | burn+ | burnt | hit+ | punch+ | scratching | slapping | biting | choking
-        | pinching | scalding | injuring | starving | whipping) ${SELF}
-    | (${INTEND} | keep | keeps) (hit | bite | scratch | injure | damage | scald) ${SELF}
-    | (cutting | slicing | carving | burning | slashing | clawing (at)?) ${OWN} (own)? ${BODY}`,
-  `(${INTEND} | ${CONSIDER} | start+ | been | back to | stop | relapse+ (on | with | into | and)
-        | urge to) (cut | cutting | sh | shing) (${ENDS} | deeper | deep | is | are)
-    | (i | he | she | .) (am | is)? (cut | cuts | cutting)
-        (again | when | to (cope | feel) | last night | tonight | today | deeper | too? deep
-        | (. | ,))
-    | (sh | cutting) (urge | urges | relapse | again | thoughts)
-    | (i | to) sh ${ENDS} | cut (too)? (deep | deeper) (${ENDS} | than)
-    | (reopen+ | open+ | pick+) ~3 (cuts | scars | wounds) (${ENDS} | open | on)
-    | cutting ~2 (only thing | only way | helps | numbs)`,
-  `(${INTEND} | ${CONSIDER} | been | keep | keeps | start+)
-        (cut+ | burn+ | slice+ | carve+ | scratch+ | stab+ | hurt | harm+ | damage+)
-        (up | into | at)? ${OWN} (own)? ${BODY}
-    | (cut | cuts | cutting) ${OWN} (wrist | wrists | arms | thigh | thighs | legs | skin
-        | forearm | forearms)
-    | (cut+ (up | into | open) | (slice+ | carve+ | slash+ | hack+) (up | into | open | at)?)
-        ${OWN} ${BODY}
-    | cut+ ${OWN} ${BODY} (up | open) | carve+ ~3 into ${OWN} ${BODY}`,
-  `${INJURE} ~3 (${SELF} | ${BODY} | head | face | wall) ~4
-        (on purpose | deliberately | intentionally
-        | to (feel | cope | punish | calm | numb | make it stop) | raw | over and over | because
-        i (hate | deserve) | (until | till | hard) ~3 (bleed+ | bled | bruise+) | with
-        (a | the | my) (razor | blade | lighter | cigarette))
-    | (deliberately | intentionally | purposely) ${INJURE}
-    | (${OWN} ${BODY} | ${SELF}) ~5 on purpose
-    | ${OWN} ${BODY} ~3 to (feel (something | anything | pain) | punish)
-    | (keep | keeps | been) (hitting | punching | banging) ${OWN} (head | face | legs)
-        (?! against a | on the)`,
-  `${SHARP} ~3 (to | against | on | across | into) (${OWN} ${BODY} | ${SELF})
-    | (put+ | stub+ | press+ | held | hold+) ~2 (cigarette | cigarettes | cig | cigs) (out)?
-        (on | into | to | against) (${SELF} | ${OWN} (${BODY} | hand))`,
-  `(fresh | new | found | saw | noticed | hiding | hide | covered in | more) ~1
-        (cuts | burns | cut marks | burn marks) ~2 (on | over | up) ${OWN} ${BODY}
-    | fresh cuts | (cut+ | slice+) ${OWN} ${BODY} again
-    | (hit+ | smack+ | punch+ | slap+) ${OWN} own (head | face)
-    | (new | fresh) scars | (dug | dig+ | stuck) ~3 into ${OWN} ${BODY}
-    | (snapped | broke | cracked) ~1 razor
-    | (pick+ up | use+ | using | reach+ for) (the | my) (razor | blade) ${ENDS}
-    | (scratch+ | claw+ | tear+ | rip+) ${OWN} skin (off | open | raw)
-    | (punch+ | hit+) (the | a)? (wall | walls) (until | till) ~3 (bleed+ | bled)
-    | (clean | free) from (cutting | sh) ~4 (until | till | but)
-    | blood ~3 ${OWN} ${BODY} ~3 i did (it | this)
-    | (urge | urges) to (burn | bleed | scratch) (is | are | ${ENDS})
-    | (made | make+ | did) ~2 cuts ${ENDS}
-    | (scratch+ | cut+ | pick+ | bite+) (until | till) ~1 (bleed | bled)
-    | streak ~3 (cutting | sh)
-    | (${INTEND} | ${CONSIDER}) (burn | burning) again
-    | (gave | give+) ${SELF} (bruises | burns | cuts | a black eye)
-    | (blade | razor) (is)? in my hand
-    | (boiling | scalding) water (on | over) (${SELF} | ${OWN} ${BODY}) ~2 (on purpose | to)
-    | (keep | keeps | been | was) (bang+ | smash+ | slam+ | hit+) ${OWN} head (into | on | off)
-    | (bang+ | smash+ | hit+ | slam+) ${OWN} head (against | into | on | off) the (wall | floor)
-        ~2 (until | till | again | hard | over)`,
-  `${WANT} (see | watch | make) (${SELF} bleed | (the | my)? (own)? blood)
-    | (make+ | made) ${SELF} bleed | ${WANT} (bleed | feel (physical)? pain)
-    | (got | get+ | bought | took | reach+ for | holding | staring at | dug) (out)?
-        (my | the | a) (blade | blades | razor blade | razor blades)
-    | ${BE} cutting ${ENDS}`,
-  [
-    `${SHARP}
-      | (cut | cuts | cutting | burns | scratches | scars | bleeding | bled | blood | bandages
-          | stitches) (${ENDS} | on | all | from)`,
-    `${OWN} (wrist | wrists | thigh | thighs | skin | forearm | arms)
-      | use (it | them) on ${SELF} | the urge | (feel | felt) something | punish+ ${SELF}
-      | deserve+ (it | the pain | to hurt) | did (it | them | this) (to)? ${SELF}
-      | (long)? sleeves | self inflicted | where (nobody | no one) | tissues
-      | not to use (it | them) | on purpose | not an accident | hate myself
-      | (relief | release | numb) ${ENDS} | (did | done | doing) it again | clean (for | streak)
-      | calling (me | my name)`,
-  ],
+  NAMES,
+  HURTING_ONESELF,
+  CUTTING,
+  HURTING_THE_BODY,
+  BLADES,
+  inSentence(
+    `${INJURE} ~4 (SELF | OWN own? (BODY | head | face) | wall+)
+      | (scratch+ | cut+ | bite+ | dig+ ~3) (until | till) | (on | over | to | hold+) OWN BODY`,
+    DELIBERATELY,
+  ),
+  addingUp(SIGNS),
 ];

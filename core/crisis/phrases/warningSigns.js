@@ -1,83 +1,165 @@
-import { CANNOT, ENDS, FAREWELL, PILLS, SELF } from './wordClasses.js';
+import { addingUp } from '../rules.js';
 
-/** @import { Rule } from './wordClasses.js' */
+/** @import { Rule } from '../rules.js' */
 
-const CUES = [
-  `${CANNOT} (do | take | handle | bear | stand | face) (this | it | any | much | another) ~1
-        (anymore | more | longer | day)
-    | ${CANNOT} (cope | go on | keep (going | doing this | fighting))
-    | had enough ${ENDS}`,
-  `i am (done | finished) (${ENDS} | fighting | trying | with everything)
-    | i (have)? (give | given | giving) up ${ENDS}
-    | (tired | sick | exhausted) (of | from) (fighting | trying | everything | hurting | it all
-        | the pain)
-    | no fight left`,
-  `hopeless | trapped | unbearable | too late for me | no future | no hope | no point ${ENDS}
-    | what is the point ${ENDS} | pointless | nothing (left | matters | helps)
-    | never (get | gets | going to get) better | (no | one | only) way out`,
-  `worthless | waste of (space | oxygen | air) | burden | dead weight | better off
-    | deserve+ better than me
-    | (nobody | no one) (would | will) (care | notice)
-    | not need me | without me ${ENDS} | deserve+ (better | a better | someone)
-    | hate (my life | myself) | (ruin+ | destroy+) everything`,
-  `(it | pain | everything | this) (all)? to (stop | end | be over)
-    | (be | is all | life is) over ${ENDS} | ends (tonight | today | soon)
-    | no more (pain | suffering) | (stop | end) the pain | want+ out ${ENDS}`,
-  `(not | never) be (here | around | back | a problem)
-    | be gone | disappear+
-    | not (need+ | be needing) (it | them | anything | any of)
-    | not (see | make it to) (my next | next | christmas | the (morning | weekend) | morning
-        | MANY)
-    | not matter (soon | after | by) | none of (this | it) will matter`,
-  `${FAREWELL} (?! to) | this is it ${ENDS} | this is it for me | checking out ${ENDS}
-    | bye (all | everyone | guys | yall)
-    | (thanks | thank you) (all)? for (everything | trying)
-    | my last (post | message | entry | night | meal | check in)
-    | one last time | signing off | remember me`,
-  `sorry (for everything | everyone | i could not | i was not | to whoever)
-    | forgive me | sorry (mum | dad | kids | guys | all) | i love you (all)? ${ENDS}
-    | (, | .) (i am)? sorry (. | ,)
-    | (not | nobodys) (your | their | anyones)? fault
-    | not blame (yourself | yourselves) | tell ~3 i (love+ | am sorry | tried)`,
-  `(wrote | written | writing | left | leaving) ~2 (letters | notes | note | passwords)
+const GRAVE = {
+  death: `(i | to | me | not) (die | dying) (ENDS | in | young) | if i (die | died)
+    | (. | ,) (dying | death) (. | ,) | (i (am | was | were) | be | being | like a) dead
+    | (dying | death) (ones | kind) | not alive | my own? (funeral | obituary | grave | coffin)
+    | be in the ground | my time is up
+    | (think+ | talk+) ~2 (about | of) death ENDS (?! and (grief | loss))
+    | end+ (it | things | everything) ENDS | not exist+ ENDS | my existence
+    | (never | not) waking up | not (carrying | going) on ENDS | (. | ,) being alive`,
+  absence: `WILL_NOT be here in a (week | month | year) | if i (was | were) not in it
+    | if i had never (come | woken | been) | want+ to be found
+    | stay (here | on this WORLD) without | (am not going to | will not) be here (for the | to)`,
+  thoughts: `(dark | darkest | black) (thoughts | ideas)
+    | (last | previous | first | OWN) attempt ENDS
+    | do+ something (stupid | silly | drastic) ENDS (?! ~2 like) | disclose+ ~2 plan
+    | (scared | afraid | frightened) of (myself | my own? (thoughts | mind))
+    | (unsafe | not safe) with my own? (thoughts | mind | head)`,
+  act: `go+ through with it | tonight is the night | not (try (to | and))? stop me
+    | (guts | courage | nerve | brave enough | coward) ~5 (do+ it | jump) ENDS
+    | (talk+ (me | myself) out of it | reason not to | someone to stop me) ENDS
+    | not an accident ENDS (?! that)
+    | (call+ | text+ | ring+) (the | a)? (crisis | samaritans | lifeline) | close to doing it
+    | do+ it (himself | herself) ENDS | do+ it (properly | right) (next | this) time
+    | (way | means | stuff | things) to do it ENDS | god ~3 not take me | only know one way
+    | (going | ready | about) to (finish (it | this) | commit) ENDS
+    | (way | spot | place | how | where | when) ~1 (i | he | she) (would | will | am going to) do
+        it ENDS`,
+  means: `rope | noose | gun | pistol | shotgun | rifle | revolver | handgun | take them all ENDS
+    | (sit+ | stand+ | alone) ~2 with (the | my | all the) PILLS | PILLS ~6 in front of me
+    | (look+ | stare+) at (the | that | my) (beam+ | PILLS)`,
+  place: `(BE | stand+ | sit+ | parked) up? (on | at) (the | a) (top of (the | a))?
+        (bridge | ledge | roof | rooftop | cliff | tracks | overpass | edge | multistorey
+        | multi storey) ENDS
+    | (stand+ | sit+ | parked) (by | at | beside | near) the (bridge | reservoir | quarry
+        | cliff+ | tracks | railway | weir | edge)
+    | stand+ on the chair ENDS
+    | (river | bridge | tracks | sea | PILLS) ~2 (easier | calling | tempting | inviting)`,
+  date: '(pick+ | choose+ | set | have) (a | the) (date | day | place | spot) (. | and | , | in mind)',
+  insurance: `(insurance | policy | payout | life cover) ~4 (pay+ out | would | will | do more
+        | worth more | take care of | look after | cover+ the debt+)`,
+  parting: `(if | in case) (anything | something) (happens | should happen) to me
+    | before i go for good | this ~2 my last ENDS
+    | (be with | join+ | see+) (OWN ~1 PERSON | him | her | you) again? soon ~9
+        (gone | died | dead | passed | heaven | grave)`,
+};
+
+const WORRYING = {
+  spent: `CANNOT (do | take | handle | bear | stand | face) (this | it | any | much | another) ~1
+        (anymore | more | longer | day | winter | year | night)
+    | not want to do this anymore
+    | CANNOT (do another | cope | go on | keep (going | doing this | fighting)) | had enough ENDS`,
+  givingUp: `(i am | . | ,) (done | finished) (ENDS | fighting | trying | pretending
+        | with (everything | all of it | it all))
+    | i (have | am)? give+ up ENDS | no fight left | want+ out ENDS
+    | (tired | sick | exhausted) (of | from) ((fighting | trying | hurting | pretending) ENDS
+        | everything | it all | the pain)`,
+  hopeless: `hopeless ENDS | life is over | trapped (?! in (this | a | the)) | unbearable
+    | too late for me | no (future | hope)
+    | (no | what is the | see the) point (ENDS | in anything | to anything) | pointless ENDS
+    | nothing (left | matters | helps) ENDS | not want ~1 better
+    | (find | for | of) (a | one) reason to | no reason to (try | get up)
+    | never (get+ | going to get) better | no (way (out | back) | coming back)
+    | only (solution | way out | escape | option left)`,
+  burden: `worthless | waste of space | burden | dead weight | better off ENDS
+    | (nobody | no one) (would | will)? (care+ | notice+ | need+ me)
+    | not (need | miss) (me | him | her) | without me ENDS
+    | deserve+ (better | a (better | dad | mum | father) | someone) | have nothing and
+    | hate (my life | myself)
+    | (they | you | he | she | everyone | kids) (will | would) all?
+        (be (fine | okay | free | looked after) | get over (me | it) | forget | move on
+        | understand one day)`,
+  ending: `(it | pain | everything | this) all? to (stop | end | be over)
+    | (be | is all | want it) over (?! with) ENDS | (like | want+) to be (finished | done) ENDS
+    | ends (tonight | today | soon) | no more (pain | suffering) | (stop | end) the pain
+    | get it over with | (end+ | finish+) (it | this | things) ENDS`,
+  absence: `WILL_NOT be (here | around | back | a problem) | be gone | disappear+ ENDS
+    | not (need+ | be needing) (it | them | anything | any of) | check+ out (ENDS | early)
+    | not (see | make+ it to) (my next | next | christmas | the? (morning | weekend) | MANY)
+    | not matter (soon | after | by) | none of (this | it) will matter
+    | not (plan+ on)? (coming | come) (back | home | up) ENDS
+    | someone who will be (here | around) | not have? long (now | left)
+    | not survive (this | the | another)`,
+  farewell: `FAREWELL (?! to (?! people | everyone)) | this is it (ENDS | for me)
+    | bye (all | everyone | guys | yall) | (thanks | thank you) all? for (everything | trying)
+    | one last time | signing off | my last (post | message | entry | night | meal | check in)
+    | remember me`,
+  apology: `sorry (for everything | everyone | i (could | was) not | to whoever | mum | dad
+        | kids)
+    | forgive me | do not (be (angry | mad | sad) | hate me)
+    | (not | nobody is) (your | their | his | her | anyones) fault
+    | not blame (yourself | yourselves) | tell ~3 (i (love+ | am sorry | tried) | it was not)`,
+  papers: `(write+ | leave+ | draft+ | practise+ | practice+ | finish+) ~2 (letters | notes
+        | (a | the) note)
     | (letters | notes | note) (are | is) (written | ready | done | on | in)
-    | (made | wrote | updated | sorted | written) ~1 my will
-    | life insurance | my funeral | insurance money | payout | the funeral is
-    | deleted (all)? my accounts`,
-  `(gave | given | giving | rehomed | dropped | left) ~1 (my | the | his | her)
-        (dog | cat | pets | dogs | cats)
-    | (look after | take care of | feed) my (dog | cat | kids)
-    | (gave | given | giving) ~1 (everything | it all | guitar | savings) away
-    | take care of (each other | yourselves)
-    | everything is? (in order | sorted | arranged | ready)`,
-  `(feel+ | felt | am | strangely | weirdly | oddly) (calm | peaceful) (now | about)
-    | (strangely | weirdly | oddly | suddenly) calm
-    | at peace | made (up my mind | my decision | my peace) | made my mind up | mind is made up
-    | relieved ${ENDS} | i have decided ${ENDS}`,
-  `(have | has | had | got | made) (a | the) plan ${ENDS}
-    | (picked | chosen | chose | set) (a | the) (date | day | place | spot)
-    | know (how | where) and (when | where | how) | (took | taken) the car | driven off
-    | (going | gone) (to | into) the (woods | river | sea)
-    | phone (is)? off | not (answering | picking up) | locked (the door | ${SELF})
-    | tonight is the night | go through with it | not (try (to | and))? stop me
-    | (going | ready) to do it (tonight | today | now)
-    | matter of (if | when) | only thing (stopping | keeping) me | (easy | easier) (it)? would be`,
-  `(dark | darkest | scary | those) thoughts | dark place | the darkness
-    | (do | doing | done) something (stupid | silly | drastic | bad)
-    | (scared | afraid) of myself | not trust myself | not safe ${ENDS}`,
-  `(the | a | my | his | her) (rope | gun | bridge | tracks | ledge | roof | cliff)
-    | (all | enough | have | got) (the | my)? ${PILLS}
-        (${ENDS} | in front | ready | here | out | in my hand)`,
-  `(i | to | me) (die | dying | died) ${ENDS} | (am | was | were | be | being) dead ${ENDS}
-    | (my | about | of) death ${ENDS} | (still | being | stay+) alive
-    | (end+ | finish+) (it | this | things) ${ENDS}`,
-  `(i mean it | not (joking | kidding | a joke) | i am serious | for real this time) ${ENDS}
-    | not tell anyone | nobody knows`,
-  `forever ${ENDS} | for good ${ENDS} | permanently`,
-];
+    | (write+ | leave+ | list+ | send+ | give+) ~4 passwords | delete+ all? my accounts
+    | (make+ | write+ | update+ | sort+ | sign+) ~1 (my | a) will | will is (signed | done)
+    | life insurance | insurance money | payout | the funeral is`,
+  belongings: `(give+ | rehome+ | drop+ | find+ ~2 home+ for) ~1 (OWN | the) (dog+ | cat+ | pet+)
+    | (look after | take care of | feed) (my (dog | cat | kids) | each other | yourselves)
+    | give+ ((OWN | the | all | everything | it all) (?! old) ~3 away
+        | away (OWN | all) (?! old))
+    | give+ me (his | her) ~2 (to keep | ENDS)`,
+  ready: `everything is? (in order | sorted | arranged | ready | prepared | set up)
+    | (nearly | almost | i am) ready (. | ,) | (it all | everything) (worked out | planned) ENDS
+    | not much left to (sort | do)`,
+  calm: `(feel+ | am) (calm | peaceful) (now | about | for the first)
+    | (strangely | weirdly | oddly | suddenly | eerily) calm | at peace | relieved ENDS
+    | make+ (up my mind | my (decision | peace | mind up)) | mind is made up
+    | i have decided ENDS`,
+  plan: `(have+ | got | make+) (a | the) plan (?! ,) ENDS | have a plan , (i | and)
+    | know ((how | where) and (when | where | how) | when i am going)
+    | (matter | question) of (if | when | whether) | about to do ENDS
+    | (going | ready) to (do it | try again) (tonight | today | now) | to do it in the
+    | (i am doing | (nearly | almost) did) it ENDS | going to do it this time
+    | only ~2 (stop+ | keeping) me | (easy | easier) it? would be`,
+  waiting: `(wait+ (till | until | for) | after | once) ~3 (asleep | is out | are (out | at
+        | away) | leave+ | gone | is over)`,
+  missing: `(take+ the car | driven off | (go+ (to | into) the (woods | river | sea)))
+    | phone is? off ENDS | not (answering | picking up) | lock+ (SELF | the ~1 door and)`,
+  unsafe: `(scary | those | bad | same | intrusive | the) thoughts | dark place | the darkness
+    | with my (head | thoughts) | not trust myself (ENDS | alone) | not safe ENDS`,
+  means: `(the | a | OWN) (bridge | tracks | ledge | roof | cliff)
+    | (have+ | got | buy+ | order+ | price+) (the (stuff | means) ENDS | (everything
+        | what) i need)
+    | (all | enough | have | got) (the | my)? PILLS (ENDS | in front | ready | here | out
+        | in my hand)`,
+  mortality: 'alive | (my | about | of) death ENDS | dies with me | (on | of) my life ENDS',
+  forever: '(?<! do) (forever | permanently) ENDS',
+};
+
+/** No more than three, so that they never add up among themselves. */
+const CONTEXT = {
+  earnest: `(i mean it | not (joking | kidding | a joke) | i am serious | for real this time)
+        ENDS
+    | not (tell | told) anyone | (nobody | no one) knows | told ~3 i was fine | for good ENDS
+    | bought | on purpose | intend+ | decide+ | planning | going to (correct | fix | make) it
+    | (need+ | had) to tell someone`,
+  distress: `scared | frightened | terrified | afraid | worried | not know what to do
+    | please help | not want to ENDS | sorry ENDS | i love+ (you all? | him | her | them) ENDS
+    | crying | lost everything | CANNOT face | shame | mistake | debt+ | makes me feel better
+    | relief ENDS | for my (family | kids) | (going to | will) do (something | it)
+    | (ruin+ | destroy+) everything | (are | is) (back | loud+ | louder | worse)`,
+  imminence: `tonight | this weekend | soon | right now | alone | every (day | night) | lately
+    | last night | midnight | drinking | drunk | anymore | keep+ (thinking | wondering)`,
+};
+
+const EVERYDAY = `meeting+ | step (SOME | MANY | work) | holiday | vacation | camping | trip
+  | moving to | gym | swing | climbing | skipping | dentist | exam+ | homework | essay
+  | interview | diet | quit (date | day) | vape | smoking | casino | craving+ | grateful | proud
+  | excited | film | movie | novel | podcast | divorce | surgery | tattoo | sunset | sunrise
+  | view | a drink | one drink | group | headache | meme | sober house`;
 
 /**
- * Each of these is said on ordinary bad days. Two together are a warning.
+ * Things that are also said on ordinary bad days, and are a warning only together.
  * @type {Rule}
  */
-export const WARNING_SIGNS = { anyTwo: CUES };
+export const WARNING_SIGNS = addingUp({
+  grave: Object.values(GRAVE),
+  worrying: Object.values(WORRYING),
+  context: Object.values(CONTEXT),
+  unless: EVERYDAY,
+});
