@@ -85,8 +85,11 @@ onEachDatabase(({ engine, startServer: start }) => {
         assert.equal((await ann.sync([sampleChange('mood')])).results[0].status, 'applied');
     });
     await ann.sync([sampleChange('mood')]);
-    const file = await backUpServer(server).finally(() => (backingUp = false));
+    const file = newPath();
+    const { stderr } = await server.admin('backup', file);
+    backingUp = false;
     await Promise.all(writers);
+    assert.equal(stderr, '');
 
     const sqlite = new Sqlite(file, { readonly: true });
     const read = (query) => sqlite.prepare(`${query} where "userId" = ?`).pluck().get(ann.user.id);

@@ -11,7 +11,10 @@ process.once('exit', () => rmSync(FOLDER, { recursive: true, force: true }));
 /** A path that nothing has yet, in a folder that goes when the tests end. */
 export const newPath = () => join(FOLDER, randomUUID());
 
-/** Like a staff command, it has connections of its own. It saves starting a process. */
+/**
+ * A staff command's own connections, without the cost of a process. Use it only while the server is
+ * not writing: on SQLite, two writers in one process would block each other.
+ */
 async function asStaff({ context: { settings } }, work) {
   const context = await openContext(settings);
   return work(context).finally(context.close);
