@@ -7,7 +7,7 @@ import { test } from 'node:test';
 import { asJson, asTable } from '../../server/admin/output.js';
 import { readSettings, requireSafeSignIn } from '../../server/settings.js';
 import { createStorage, MAIN, onEachDatabase, sobriety, startServer } from '../support/server.js';
-import { apiClient, connectSocket } from '../support/serverClient.js';
+import { apiClient, connectSocket, eventually } from '../support/serverClient.js';
 
 onEachDatabase(({ engine }) => {
   test('serve prints its address and codes, and stops cleanly with a socket open', async (t) => {
@@ -17,7 +17,9 @@ onEachDatabase(({ engine }) => {
       child.kill('SIGKILL');
       return storage.remove();
     });
-    const printed = async (pattern) => String(await once(child.stdout, 'data')).match(pattern)[1];
+    let output = '';
+    child.stdout.on('data', (text) => (output += text));
+    const printed = (pattern) => eventually(() => output.match(pattern)?.[1]);
     const url = await printed(/running at (\S+)/);
     const email = 'ann@example.com';
     const [code] = await Promise.all([

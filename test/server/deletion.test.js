@@ -70,6 +70,11 @@ async function useEveryFeature(server) {
   await server.db.insertInto('device_tokens').values(device).execute();
   const identity = { provider: 'google', subject: `${MARK}-subject`, userId: id };
   await server.db.insertInto('identities').values(identity).execute();
+  // And this one from a restore.
+  await server.db
+    .insertInto('former_sessions')
+    .values({ id: hashOf('earlier token'), userId: id })
+    .execute();
   await accepted(ann.get('/v1/me/export'));
   assert.equal((await server.admin('premium', 'grant', email)).code, 0);
 
