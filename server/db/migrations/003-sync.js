@@ -31,11 +31,18 @@ export async function up(db, { engine, key, required, owner }) {
     .addColumn('json', 'text', required)
     .addPrimaryKeyConstraint('records_key', ['userId', 'type', 'id'])
     .execute();
-  await db.schema.createIndex('records_by_seq').on('records').columns(['userId', 'seq']).execute();
-  await db.schema
-    .createIndex('records_by_time')
-    .on('records')
-    .columns(['userId', 'type', 'listedAt'])
-    .execute();
+
+  // Being partial keeps each index to queries on its own column. With few statistics, PostgreSQL
+  // would also use it to find one record by id, and so walk the person's whole history.
+  /** @type {(name: string, own: string, columns: string[]) => Promise<void>} */
+  const index = (name, own, columns) =>
+    db.schema
+      .createIndex(name)
+      .on('records')
+      .columns(columns)
+      .where(sql.ref(own), 'is not', null)
+      .execute();
+  await index('records_by_seq', 'seq', ['userId', 'seq']);
+  await index('records_by_time', 'listedAt', ['userId', 'type', 'listedAt', 'id']);
   if (engine === 'postgres') await RECORDS_GO_WITH_COUNTER.execute(db);
 }

@@ -10,7 +10,7 @@ import { groupCommit } from '../../db/groupCommit.js';
 import { ApiError, notFound } from '../../errors.js';
 import { sessionEnded } from '../accounts/index.js';
 import { pull } from './pull.js';
-import { liveRows, readRows } from './queries.js';
+import { readRows, rowsOfType } from './queries.js';
 import { readChange } from './readChange.js';
 import { writeGroup } from './writeGroup.js';
 
@@ -113,8 +113,9 @@ export class Sync {
    * @returns {Promise<Records[Type][]>}
    */
   async list(userId, type, { limit, before } = {}) {
-    let query = liveRows(this.#context.db, userId, type)
+    let query = rowsOfType(this.#context.db, userId, type)
       .select('json')
+      .where('listedAt', 'is not', null)
       .orderBy('listedAt', 'desc')
       .orderBy('id', 'desc');
     if (before)
@@ -131,14 +132,16 @@ export class Sync {
    */
   async *pages(userId, type) {
     for (let after = ''; ; await nextTurn()) {
-      const rows = await liveRows(this.#context.db, userId, type)
-        .select(['id', 'json'])
+      const rows = await rowsOfType(this.#context.db, userId, type)
+        .select(['id', 'listedAt', 'json'])
         .where('id', '>', after)
         .orderBy('id')
         .limit(STREAMED_AT_ONCE)
         .execute();
       if (rows.length === 0) return;
-      yield rows.map(({ json }) => json);
+      // Left out here, not in the query, so that only the primary key can serve it.
+      const live = rows.filter(({ listedAt }) => listedAt !== null);
+      if (live.length > 0) yield live.map(({ json }) => json);
       after = rows[rows.length - 1].id;
     }
   }

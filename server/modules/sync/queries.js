@@ -149,9 +149,5 @@ export async function readChanges(db, userId, after) {
  * @param {string} userId
  * @param {RecordType} type
  */
-export const liveRows = (db, userId, type) =>
-  db
-    .selectFrom('records')
-    .where('userId', '=', userId)
-    .where('type', '=', type)
-    .where('listedAt', 'is not', null);
+export const rowsOfType = (db, userId, type) =>
+  db.selectFrom('records').where('userId', '=', userId).where('type', '=', type);
