@@ -14,6 +14,13 @@ export const common = {
   yesterday: 'Yesterday',
   notLoaded: 'This could not be loaded',
   failed: 'That did not work. Please try again.',
+  cannotOpen: 'This device cannot open that',
+  /** @param {string} url */
+  openElsewhere(url) {
+    const [, scheme, number] = /^(tel|sms):([^?&]+)/.exec(url) ?? [];
+    if (!number) return `Try ${url.replace(/^mailto:/, '')} on another device.`;
+    return `${scheme === 'tel' ? 'Call' : 'Text'} ${decodeURIComponent(number)} from any phone.`;
+  },
   crashTitle: 'Something went wrong',
   crashMessage: 'It was nothing you did. What you have saved is still here.',
   /** @param {string} label */

@@ -10,12 +10,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
-const MAIN = fileURLToPath(new URL('../../server/main.js', import.meta.url));
+/** A function, because Jest has no `import.meta.url` and names the command itself. */
+const ownCommand = () => fileURLToPath(new URL('../../server/main.js', import.meta.url));
+
 const HOST = '127.0.0.1';
 const PATIENCE_MS = 60_000;
 
 /** Only these pass down, so that a developer's own DATABASE_URL or SMTP_URL never reaches a test. */
-const INHERITED = ['PATH', 'HOME', 'TMPDIR', 'TEMP', 'SystemRoot'];
+const INHERITED = ['PATH', 'HOME', 'TEMP', 'SystemRoot'];
 
 /** @type {Set<ChildProcess>} */
 const running = new Set();
@@ -45,8 +47,9 @@ async function freePort() {
  * @param {string} [options.databaseUrl] PostgreSQL to use in place of SQLite.
  * @param {Record<string, string>} [options.settings] More environment variables.
  * @param {string} [options.main] Another copy of the command, such as an installed one.
+ * @param {'serve' | 'demo'} [options.command] The demo brings its sample data.
  */
-export async function startServerProcess({ databaseUrl, settings, main = MAIN } = {}) {
+export async function startServerProcess({ databaseUrl, settings, main = ownCommand(), command = 'serve' } = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'sobriety-'));
   const port = await freePort();
   const url = `http://${HOST}:${port}`;
@@ -55,6 +58,8 @@ export async function startServerProcess({ databaseUrl, settings, main = MAIN } 
     HOST,
     PORT: String(port),
     DATA_DIR: dataDir,
+    // The demo makes a folder of its own, which then goes with this one.
+    TMPDIR: dataDir,
     DATABASE_URL: databaseUrl,
     ...settings,
   };
@@ -84,7 +89,7 @@ export async function startServerProcess({ databaseUrl, settings, main = MAIN } 
   }
 
   async function start() {
-    const started = spawn(process.execPath, [main, 'serve'], { env, cwd: dataDir });
+    const started = spawn(process.execPath, [main, command], { env, cwd: dataDir });
     child = started;
     running.add(started);
     started.once('close', () => running.delete(started));

@@ -1,5 +1,6 @@
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Alert, Platform } from 'react-native';
 import { openUrl } from '../../Platform/errands.js';
+import { common } from '../../Strings/common.js';
 
 // What keyboards and screen readers need beyond the props that phones and browsers share.
 
@@ -22,11 +23,13 @@ export function optionProps(_tabStop) {
 }
 
 /**
+ * A tablet may have nothing to call or text with, so then it says where the link leads.
  * @param {string} url
  * @returns {object}
  */
 export function linkProps(url) {
-  return { onPress: () => openUrl(url) };
+  const explain = () => Alert.alert(common.cannotOpen, common.openElsewhere(url));
+  return { onPress: () => openUrl(url).catch(explain) };
 }
 
 /**
