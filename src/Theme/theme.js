@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 import { darkColors, lightColors } from './colors.js';
 
 /** @typedef {{ dark: boolean, colors: import('./colors.js').Colors }} Theme */
@@ -8,8 +9,19 @@ const light = { dark: false, colors: lightColors };
 /** @type {Theme} */
 const dark = { dark: true, colors: darkColors };
 
+// Not `useColorScheme`, which asks again as components draw. Chromium sends no change event for an
+// answer it has already given, so parts of the page would keep their old colours.
+let scheme = Appearance.getColorScheme();
+Appearance.addChangeListener(({ colorScheme }) => (scheme = colorScheme));
+
+/** @param {() => void} listener */
+function onSchemeChange(listener) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 export function useTheme() {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useSyncExternalStore(onSchemeChange, () => (scheme === 'dark' ? dark : light));
 }
 
 /**
