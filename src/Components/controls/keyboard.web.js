@@ -1,14 +1,19 @@
+import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
+import { keepFocus } from './keepFocus.js';
 
 /** @import * as Phone from './keyboard.js' */
 
-// A browser resizes or pans the page for its own keyboard, so these only lay out.
+// A browser resizes or pans the page for its own keyboard, so nothing here makes room for it.
 
 /** Focusable, so that a page with nothing to press can still be scrolled with the arrow keys. */
-const SCROLLER = { tabIndex: /** @type {const} */ (0), dataSet: { scroller: true } };
+export const SCROLLER = { tabIndex: /** @type {const} */ (0), dataSet: { scroller: true } };
 
 /** @type {typeof Phone.KeyboardArea} */
-export const KeyboardArea = ({ children }) => <>{children}</>;
+export const KeyboardArea = ({ children }) => {
+  useEffect(keepFocus, []);
+  return <>{children}</>;
+};
 
 /** @type {typeof Phone.KeyboardFrame} */
 export const KeyboardFrame = (props) => <View {...props} />;
