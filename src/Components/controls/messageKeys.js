@@ -4,9 +4,3 @@
  * @returns {Pick<import('react-native').TextInputProps, 'onKeyPress'>}
  */
 export const sendOnEnter = (_send) => ({});
-
-/**
- * Props that make a keyboard scroll an inverted list the way it looks.
- * @type {object}
- */
-export const invertedScrollKeys = {};

@@ -1,9 +1,9 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { observer } from 'mobx-react';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { DAY, toIso } from '#core/time.js';
 import { Button } from '../../Components/Button.js';
-import { invertedScrollKeys } from '../../Components/controls/messageKeys';
+import { Transcript } from '../../Components/controls/Transcript';
 import { EmptyState } from '../../Components/EmptyState.js';
 import { Unloaded } from '../../Components/Unloaded.js';
 import { useStores } from '../../Stores/context.js';
@@ -14,12 +14,10 @@ import { MessageRow } from './MessageRow.js';
 import { crisisIn, timeline } from './timeline.js';
 
 /** @import { Message } from '#core/chat.js' */
+/** @import { TranscriptHandle } from '../../Components/controls/Transcript.js' */
 /** @import { RoomStore } from '../../Stores/RoomStore.js' */
 
 const text = chat.room;
-
-/** Follows new messages from the bottom, and keeps the place of someone reading further up. */
-const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
 
 const NoMessages = observer(
   /** @param {{ room: RoomStore }} props */
@@ -43,7 +41,7 @@ export const MessageList = observer(
    * @param {{
    *   room: RoomStore,
    *   onChoose: (message: Message) => void,
-   *   listRef: import('react').Ref<FlatList>,
+   *   listRef: import('react').Ref<TranscriptHandle>,
    * }} props
    */
   function MessageList({ room, onChoose, listRef }) {
@@ -63,20 +61,19 @@ export const MessageList = observer(
       ({ own, message }) => own && message.sentAt > dayAgo && crisisIn(message),
     );
     return (
-      <FlatList
+      <Transcript
         ref={listRef}
-        inverted
-        {...invertedScrollKeys}
-        role="log"
-        aria-label={text.messages}
-        tabIndex={0}
-        data={entries}
-        renderItem={({ item: { key, ...entry } }) => (
+        label={text.messages}
+        rows={entries}
+        renderRow={({ key, ...entry }) => (
           <MessageRow {...entry} showsHelp={key === needsHelp?.key} onChoose={onChoose} />
         )}
-        ListHeaderComponent={<DraftHelp roomId={room.id} />}
-        ListHeaderComponentStyle={styles.newest}
-        ListFooterComponent={
+        below={
+          <View style={styles.newest}>
+            <DraftHelp roomId={room.id} />
+          </View>
+        }
+        above={
           room.hasOlder ? (
             <Button
               kind="quiet"
@@ -86,11 +83,8 @@ export const MessageList = observer(
             />
           ) : null
         }
-        onEndReached={() => void room.loadOlder()}
-        initialNumToRender={20}
-        maintainVisibleContentPosition={KEEP_PLACE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        onNearTop={() => void room.loadOlder()}
+        style={styles.content}
       />
     );
   },

@@ -14,8 +14,8 @@ import { MessageActions } from './MessageActions.js';
 import { MessageList } from './MessageList.js';
 import { roomTitle } from './roomTitle.js';
 
-/** @import { FlatList } from 'react-native' */
 /** @import { Message } from '#core/chat.js' */
+/** @import { TranscriptHandle } from '../../Components/controls/Transcript.js' */
 /** @import { ScreenProps } from '../navigation.js' */
 
 const NOTICE_SHOWN = 5000;
@@ -26,7 +26,7 @@ export const RoomScreen = observer(
     const { chat, userId } = useStores();
     const room = chat.room(route.params.roomId);
     const { summary } = room;
-    const list = useRef(/** @type {FlatList | null} */ (null));
+    const list = useRef(/** @type {TranscriptHandle | null} */ (null));
     const [chosen, setChosen] = useState(/** @type {Message | null} */ (null));
     const [notice, setNotice] = useState('');
 
@@ -40,7 +40,7 @@ export const RoomScreen = observer(
       return () => clearTimeout(timer);
     }, [notice]);
 
-    const showNewest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+    const showNewest = () => list.current?.showNewest();
     return (
       <Screen
         scroll={false}

@@ -26,7 +26,7 @@ export function crisisIn(message) {
 }
 
 /**
- * A room's rows, newest first, as an inverted list takes them. A message keeps its key once sent.
+ * A room's rows, newest first, as a Transcript takes them. A message keeps its key once sent.
  * @param {(Message | Unsent)[]} messages Oldest first.
  * @param {string} userId
  * @param {string} timezone
