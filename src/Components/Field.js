@@ -63,4 +63,7 @@ export function Field({ label, hideLabel, hint, error, focusRequest, children, s
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: space.sm }, spaced: { marginBottom: space.xs } });
+const styles = StyleSheet.create({
+  field: { gap: space.sm },
+  spaced: { marginVertical: space.xs },
+});

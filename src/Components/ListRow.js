@@ -25,8 +25,8 @@ export function ListRow({ icon, title, detail, right, onPress, tone, accessibili
   const look = [styles.row, !useContext(OnCard) && styles.alone];
   const content = (
     <>
-      {icon && <IconDisc icon={icon} tone={tone} />}
       <View style={styles.middle}>
+        {icon && <IconDisc icon={icon} tone={tone} />}
         <View style={styles.words}>
           <Text variant="subheading" tone={tone}>
             {title}
@@ -57,6 +57,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     gap: space.md,
     minHeight: size.control,
+    paddingVertical: space.xs,
     borderRadius: radius.sm,
   },
   alone: {
@@ -65,12 +66,14 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.card,
   },
+  // With large text the icon goes above the words, and leaves them the whole width.
   middle: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: space.sm,
+    columnGap: space.md,
+    rowGap: space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(96) },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(104) },
 }));

@@ -28,6 +28,7 @@ const cutOff = (page, path) => page.route(`**${path}*`, (route) => route.abort()
 async function check(page, shows) {
   await test.step(shows, async () => {
     await expect(page.getByText(shows).filter({ visible: true }).first()).toBeVisible();
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
     const help = { name: 'Get help', exact: true };
     const way = page.getByRole('button', help).or(page.getByRole('heading', help));
     await expect(way).toBeInViewport();
@@ -66,7 +67,10 @@ for (const { stage, route, path, shows } of SCREENS) {
   });
 }
 
-test('field fault 24: 3,650 days are readable at 320 px with 200% text', async ({ demo, openApp }) => {
+test('field fault 24: 3,650 days are readable at 320 px with 200% text', async ({
+  demo,
+  openApp,
+}) => {
   const profile = { startAt: daysAgo(3650.2), dailyCost: '125.50' };
   const page = await openApp(await demo.signUp({ profile }));
   await expect(page.getByRole('group', { name: /3,650 days/ })).toBeVisible();
@@ -81,7 +85,7 @@ test('a first day, with nothing logged', async ({ demo, openApp }) => {
   await check(page, 'Stopping suddenly can be dangerous');
   for (const [tab, shows] of [
     ['Cravings', 'No cravings logged yet'],
-    ['Patterns', 'Log a few more'],
+    ['Patterns', 'No cravings logged yet'],
     ['Mood', 'No moods logged yet'],
     ['Journal', 'Your journal is empty'],
   ]) {
@@ -119,7 +123,7 @@ test('the dialogs that ask before something is lost', async ({ demo, openApp }) 
   await page.goto('/supporters');
   await checkDialog(page, 'Remove Sample Wren', 'Remove Sample Wren?');
   await page.goto('/settings');
-  await checkDialog(page, 'Sign out', 'Sign out?');
+  await checkDialog(page, 'Sign out recovery@example.com', 'Sign out?');
   await page.goto('/delete-account');
   await checkDialog(page, 'Delete my account', 'Delete your account?');
   await page.goto('/cravings/entry');

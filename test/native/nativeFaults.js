@@ -20,7 +20,8 @@ function* faultsOf(view, { inText, inGroup }) {
   for (const prop of WEB_PROPS) if (props[prop] != null) yield `${name} has ${prop}`;
   for (const [key, value] of stylesOf(props.style)) {
     const isForWeb = !(key in styleAttributes) || CSS_LENGTH.test(String(value));
-    if (isForWeb && value !== undefined && key !== HARMLESS_STYLE) yield `${name} has the style ${key}: ${value}`;
+    if (isForWeb && value !== undefined && key !== HARMLESS_STYLE)
+      yield `${name} has the style ${key}: ${value}`;
   }
   const isControl = CONTROLS.includes(type) || Boolean(props.accessible && props.onClick);
   if (isControl && inGroup) yield `A screen reader cannot reach ${name} inside ${inGroup}`;
@@ -30,4 +31,6 @@ function* faultsOf(view, { inText, inGroup }) {
 }
 
 /** What a phone would refuse, ignore or hide in a rendered tree, though Jest lets it pass. */
-export const nativeFaults = (tree) => [...new Set([tree].flat().flatMap((view) => [...faultsOf(view, {})]))];
+export const nativeFaults = (tree) => [
+  ...new Set([tree].flat().flatMap((view) => [...faultsOf(view, {})])),
+];

@@ -56,3 +56,8 @@ jest.mock('@react-native-firebase/messaging', () => ({
   getMessaging: jest.fn(),
   setBackgroundMessageHandler: jest.fn(),
 }));
+
+// react-native-screens looks for its native view, and logs an error without it.
+const { getViewManagerConfig } = require('react-native').UIManager;
+const knownViews = getViewManagerConfig.getMockImplementation();
+getViewManagerConfig.mockImplementation((name) => (name === 'RNSScreen' ? {} : knownViews(name)));

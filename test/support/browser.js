@@ -64,7 +64,9 @@ export const test = base.extend({
   /** `signUp({ role, profile, ...user fields })`. Someone in recovery is 10 days in by default. */
   signUp: async ({ server }, provide) => {
     let count = 0;
-    await provide((fields) => signUpByApi(server, { email: `sample${++count}@example.com`, ...fields }));
+    await provide((fields) =>
+      signUpByApi(server, { email: `sample${++count}@example.com`, ...fields }),
+    );
   },
 
   /** `openApp(person, { path, ...context options })` is a new device. With no person, signed out. */

@@ -1,15 +1,8 @@
 /**
  * Every route, with its address in the demo and words that it shows once it has loaded. A route has
- * one row for each stage at which it looks different; at any other, its last row holds.
+ * one row for each stage at which it looks different; at any other, its first row holds.
  */
 export const SCREENS = Object.entries({
-  signedOut: [
-    ['Welcome', '/', 'One day at a time'],
-    ['Code', '/code', 'Enter your address'],
-    ['DeleteAccount', '/delete-account', 'Sign in first'],
-    ['Help', '/help', 'Talk to someone now'],
-    ['HelpRegion', '/help/region', 'only inside their own country'],
-  ],
   recovery: [
     ['Home', '/', 'Money saved'],
     ['CravingLog', '/cravings', 'Resisted'],
@@ -32,8 +25,8 @@ export const SCREENS = Object.entries({
     ['Lesson', '/learn/:lesson', 'Mark complete'],
     ['Room', '/rooms/:room', 'terrible television'],
     ['BlockedPeople', '/settings/blocked', 'not blocked anyone'],
-    ['Therapist', '/therapists/:therapist', 'Open chat'],
-    ['Supporters', '/supporters', 'Sample Wren'],
+    ['Therapist', '/therapists/:therapist', 'Relapse prevention'],
+    ['Supporters', '/supporters', 'They see your day count'],
     ['InviteSupporter', '/supporters/invite', 'Create code'],
     ['Paywall', '/premium', 'You have Premium'],
     ['Settings', '/settings', 'Sign out everywhere'],
@@ -61,6 +54,13 @@ export const SCREENS = Object.entries({
   ],
   firstSync: [['FirstSync', '/', 'Try again']],
   setup: [['Setup', '/', 'Start counting']],
+  signedOut: [
+    ['Welcome', '/', 'One day at a time'],
+    ['Code', '/code', 'Enter your address'],
+    ['DeleteAccount', '/delete-account', 'Sign in first'],
+    ['Help', '/help', 'Talk to someone now'],
+    ['HelpRegion', '/help/region', 'only inside their own country'],
+  ],
 }).flatMap(([stage, rows]) => rows.map(([route, path, shows]) => ({ stage, route, path, shows })));
 
 /** Fills in a path's `:name` parts from the demo's ids. */

@@ -49,7 +49,12 @@ async function freePort() {
  * @param {string} [options.main] Another copy of the command, such as an installed one.
  * @param {'serve' | 'demo'} [options.command] The demo brings its sample data.
  */
-export async function startServerProcess({ databaseUrl, settings, main = ownCommand(), command = 'serve' } = {}) {
+export async function startServerProcess({
+  databaseUrl,
+  settings,
+  main = ownCommand(),
+  command = 'serve',
+} = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'sobriety-'));
   const port = await freePort();
   const url = `http://${HOST}:${port}`;

@@ -22,7 +22,7 @@ export const ClockInput = ({ mode, label, value, onChange, invalid, described })
       aria-label={label}
       max={mode === 'date' ? LAST_DATE : undefined}
       onChange={(event) => onChange(event.target.value)}
-      style={{ ...css, paddingRight: space.xs }}
+      style={{ ...css, paddingRight: space.sm }}
       {...described}
     />
   );

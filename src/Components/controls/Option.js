@@ -2,10 +2,11 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useContext } from 'react';
 import { View } from 'react-native';
-import { makeStyles, radius, size, space } from '../../Theme/index.js';
+import { makeStyles, radius, scaled, size, space } from '../../Theme/index.js';
 import { OnCard } from '../Card.js';
 import { Icon } from '../Icon.js';
 import { IconDisc } from '../IconDisc.js';
+import { Row } from '../Row.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
 import { optionProps } from './access';
@@ -53,15 +54,17 @@ export function Option({ choice, role, look, checked, tabStop, onPress }) {
     >
       {card ? (
         <>
-          {choice.icon && <IconDisc icon={choice.icon} />}
-          <View style={styles.words}>
-            <Text variant="subheading">{choice.label}</Text>
-            {choice.detail ? (
-              <Text variant="small" tone="muted">
-                {choice.detail}
-              </Text>
-            ) : null}
-          </View>
+          <Row gap={space.md} wrap style={styles.lead}>
+            {choice.icon && <IconDisc icon={choice.icon} />}
+            <View style={styles.words}>
+              <Text variant="subheading">{choice.label}</Text>
+              {choice.detail ? (
+                <Text variant="small" tone="muted">
+                  {choice.detail}
+                </Text>
+              ) : null}
+            </View>
+          </Row>
           <Icon
             icon={checked ? CircleCheck : Circle}
             size={24}
@@ -108,5 +111,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   filled: { backgroundColor: colors.primary, borderColor: colors.primary },
   outlined: { borderColor: colors.primary },
-  words: { flex: 1 },
+  lead: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(104) },
 }));

@@ -7,7 +7,6 @@ import { ValidationError } from '#core/validation.js';
 import { Banner } from '../../Components/Banner.js';
 import { Button } from '../../Components/Button.js';
 import { DateTimeField } from '../../Components/DateTimeField.js';
-import { Link } from '../../Components/Link.js';
 import { Screen } from '../../Components/Screen.js';
 import { SwitchField } from '../../Components/SwitchField.js';
 import { TextField } from '../../Components/TextField.js';
@@ -71,8 +70,12 @@ export const ResetScreen = observer(function ResetScreen() {
       )}
       <TextField label={text.note} multiline limit={LIMITS.note} {...form.field('note')} />
       <CrisisNotice text={form.values.note} />
-      <Link title={text.mistyped} onPress={() => navigation.replace('CorrectDate')} />
-      <Button title={text.keep} kind="quiet" onPress={navigation.goBack} />
+      <Button title={text.keep} kind="secondary" onPress={navigation.goBack} />
+      <Button
+        title={text.mistyped}
+        kind="quiet"
+        onPress={() => navigation.replace('CorrectDate')}
+      />
     </Screen>
   );
 });

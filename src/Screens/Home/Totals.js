@@ -20,7 +20,7 @@ export const Totals = observer(function Totals() {
       <Stat
         label={home.longestRun}
         value={home.days(totals.longest, locale)}
-        detail={home.inTotal(totals.total, locale)}
+        detail={totals.total > totals.longest ? home.inTotal(totals.total, locale) : undefined}
         onPress={() => navigate('Runs')}
       />
     </Row>

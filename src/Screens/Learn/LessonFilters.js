@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AUDIENCES } from '#core/lessons.js';
 import { ChoiceField } from '../../Components/ChoiceField.js';
 import { Stack } from '../../Components/Stack.js';
@@ -18,7 +18,7 @@ const AUDIENCE_OPTIONS = AUDIENCES.map((audience) => ({
 function Sideways({ children }) {
   return (
     <ScrollView horizontal contentContainerStyle={styles.line} style={styles.edgeToEdge}>
-      {children}
+      <View style={styles.growing}>{children}</View>
     </ScrollView>
   );
 }
@@ -54,6 +54,7 @@ export function LessonFilters({ filter, topics, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
   edgeToEdge: { marginHorizontal: -space.lg },
-  line: { paddingHorizontal: space.lg },
+  line: { flexGrow: 1, paddingHorizontal: space.lg },
 });

@@ -6,12 +6,12 @@ import { Text } from '../../Components/Text.js';
 
 /**
  * The picture and promise that greet someone new.
- * @param {{ headline: string, message: string }} props
+ * @param {{ headline: string, message: string, style?: import('react-native').ViewStyle }} props
  */
-export function Greeting({ headline, message }) {
+export function Greeting({ headline, message, style }) {
   const { colors } = useTheme();
   return (
-    <GradientCard style={{ gap: space.sm }}>
+    <GradientCard style={[{ gap: space.sm, justifyContent: 'center' }, style]}>
       <View aria-hidden>
         <Sunrise size={56} strokeWidth={1.5} color={colors.gold} />
       </View>

@@ -6,10 +6,14 @@ import { TextField } from '../../Components/TextField.js';
 import { useForm } from '../../Components/useForm.js';
 import { useAppStores } from '../../Stores/context.js';
 import { welcome } from '../../Strings/welcome.js';
+import { scaled } from '../../Theme/index.js';
 import { useAppNavigation } from '../navigation.js';
 import { OperatorLinks } from '../Settings/OperatorLinks.js';
 import { Greeting } from './Greeting.js';
 import { ProviderButtons } from './ProviderButtons.js';
+
+/** Takes up a tall screen's spare room, which brings the form within reach of a thumb. */
+const FILLING = { flexGrow: 1, maxHeight: scaled(400) };
 
 export const WelcomeScreen = observer(function WelcomeScreen() {
   const { session } = useAppStores();
@@ -21,7 +25,7 @@ export const WelcomeScreen = observer(function WelcomeScreen() {
   return (
     <Screen>
       <Banner message={session.ending && welcome.ended[session.ending]} />
-      <Greeting headline={welcome.headline} message={welcome.pitch} />
+      <Greeting headline={welcome.headline} message={welcome.pitch} style={FILLING} />
       <TextField
         label={welcome.email}
         hint={welcome.emailHint}
