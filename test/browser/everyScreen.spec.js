@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { test as base, daysAgo, expect } from '../support/browser.js';
 import { startDemo } from '../support/demo.js';
 import { expectSound } from '../support/expectSound.js';
+import { layoutFaults } from '../support/layoutFaults.js';
 import { addressOf, SCREENS } from '../support/screens.js';
 
 const ROUTES = new URL('../../src/Navigation/routes/', import.meta.url);
@@ -52,6 +53,20 @@ test('every route has a row in the list of screens', () => {
     ([declared, name]) => /screens: \{(.*)\}/.exec(declared)?.[1].match(/\w+(?=:)/g) ?? name,
   );
   expect(new Set(SCREENS.map(({ route }) => route))).toEqual(new Set(routes));
+});
+
+test('the layout check notices each kind of fault', async ({ page }) => {
+  await page.setContent(`<body style="overflow: hidden">
+    <p style="width: 20px; overflow: hidden">Clipped</p>
+    <p style="width: 20px; overflow-wrap: anywhere">Broken</p>
+    <p style="margin-left: 380px">Outside</p>
+    <p>Under<span style="margin-left: -30px">Over</span></p>`);
+  expect(await page.evaluate(layoutFaults)).toEqual([
+    'Does not fit its box (left to right): Clipped',
+    'Split: Broken',
+    'Does not fit its box (left to right): Outside',
+    'Overlap: Under | Over',
+  ]);
 });
 
 for (const { stage, route, path, shows } of SCREENS) {

@@ -3,7 +3,7 @@ import { layoutFaults } from './layoutFaults.js';
 
 const SMALLEST_PHONE = { width: 320, height: 568 };
 
-export async function setTextSize(page, fontSize) {
+async function setTextSize(page, fontSize) {
   await page.evaluate((size) => (document.documentElement.style.fontSize = size), fontSize);
 }
 

@@ -93,5 +93,5 @@ export const MessageList = observer(
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg },
   empty: { flexGrow: 1, justifyContent: 'center' },
-  newest: { paddingTop: space.xs },
+  newest: { paddingTop: space.sm },
 });
