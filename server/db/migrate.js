@@ -41,11 +41,7 @@ export async function migrate({ db, engine }) {
     });
     return Object.fromEntries(await Promise.all(entries));
   }
-  const migrator = new Migrator({
-    db,
-    provider: { getMigrations },
-    allowUnorderedMigrations: true,
-  });
+  const migrator = new Migrator({ db, provider: { getMigrations } });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
 }

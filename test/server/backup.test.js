@@ -143,7 +143,7 @@ onEachDatabase(({ engine, startServer: start }) => {
     const earlier = altered(
       await backUpServer(server),
       `drop table emotions; drop table deleted_accounts; drop table former_sessions;
-       delete from kysely_migration where name in ('025-emotions', '090-deletions')`,
+       delete from kysely_migration where name in ('013-emotions', '014-deletions')`,
     );
     const bytes = readFileSync(earlier);
     const content = await contentOf(server, { except: NOT_RESTORED });

@@ -27,6 +27,7 @@ export async function up(db, { key, required, primary, owner }) {
     .createTable('sign_in_codes')
     .addColumn('emailHash', key, required)
     .addColumn('codeHash', key, required)
+    .addColumn('longCodeHash', key, required)
     .addColumn('clientHash', key, required)
     .addColumn('position', 'integer', required)
     .addColumn('expiresAt', key, required)

@@ -8,7 +8,7 @@
  * @property {UserRow} users
  * @property {{ id: string, userId: string, expiresAt: string }} sessions
  * @property {{ id: string }} deleted_sessions
- * @property {{ emailHash: string, codeHash: string, longCodeHash: string | null,
+ * @property {{ emailHash: string, codeHash: string, longCodeHash: string,
  *   clientHash: string, position: number, expiresAt: string }} sign_in_codes
  */
 
