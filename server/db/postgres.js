@@ -23,6 +23,7 @@ export const connectionOptions = (connectionString) => ({
   connectionString,
   types,
   keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
   connectionTimeoutMillis: 5000,
 });
 

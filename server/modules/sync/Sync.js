@@ -9,6 +9,7 @@ import { toIso } from '#core/time.js';
 import { groupCommit } from '../../db/groupCommit.js';
 import { ApiError, notFound } from '../../errors.js';
 import { sessionEnded } from '../accounts/index.js';
+import { answerBytes } from './answerBytes.js';
 import { pull } from './pull.js';
 import { readRows, rowsOfType } from './queries.js';
 import { readChange } from './readChange.js';
@@ -40,7 +41,7 @@ export class Sync {
    * Pushes, then pulls.
    * @param {Session} session
    * @param {{ cursor: string | null, changes: unknown[] }} request
-   * @returns {Promise<string>} A SyncResponse as JSON, built without parsing the stored records.
+   * @returns {Promise<Buffer>} A SyncResponse as JSON, built without parsing the stored records.
    */
   async exchange(session, request) {
     const { db, now } = this.#context;
@@ -54,8 +55,7 @@ export class Sync {
       'record' in entry ? { id: entry.record.id, status: pushed?.statuses[settled++] } : entry,
     );
     const { changes, ...page } = await pull(db, session, request.cursor, pushed);
-    const rest = JSON.stringify({ results, ...page, serverTime: toIso(now()) });
-    return `{"changes":[${changes}],${rest.slice(1)}`;
+    return answerBytes(changes, { results, ...page, serverTime: toIso(now()) });
   }
 
   /**

@@ -17,7 +17,7 @@ function ownPage({ rows, counterBefore }) {
     ({ type, json }) => `{"type":"${type}","record":${json}}`,
   );
   const counter = counterBefore + rows.length;
-  return { counter, last: counter, changes: changes.join() };
+  return { counter, last: counter, changes };
 }
 
 /**
@@ -26,7 +26,7 @@ function ownPage({ rows, counterBefore }) {
  * @param {Session} session
  * @param {string | null} cursor
  * @param {Outcome | null} pushed
- * @returns {Promise<{ changes: string, cursor: string, more: boolean, restarted?: true }>}
+ * @returns {Promise<{ changes: string[], cursor: string, more: boolean, restarted?: true }>}
  */
 export async function pull(db, session, cursor, pushed) {
   const [, epoch = session.epoch, position = 0] = CURSOR.exec(cursor ?? '') ?? [];

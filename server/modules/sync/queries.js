@@ -122,26 +122,28 @@ function endOfPage(userId, after) {
 }
 
 /**
- * One page of changes as comma-separated JSON, with the counter as it stood at that moment.
+ * One page of changes, each as JSON, with the counter as it stood at that moment.
  * @param {Kysely<Tables>} db
  * @param {string} userId
  * @param {number} after
  */
 export async function readChanges(db, userId, after) {
-  /** @type {RawBuilder<{ counter: number, last: number, changes: string }>} */
+  // Rows are read while later ones are still being found, which one joined text would not allow.
+  /** @type {RawBuilder<{ seq: number, change: string | null }>} */
   const query = sql`
-    with page as materialized (${endOfPage(userId, after)})
-    select
-      coalesce((select counter from sync_counters where "userId" = ${userId}), 0) as counter,
-      coalesce((select seq from page), ${after}) as last,
-      coalesce((
-        select string_agg('{"type":"' || type || '","record":' || json || '}', ',') from (
-          select type, json from records
-          where "userId" = ${userId} and seq > ${after} and seq <= (select seq from page)
-          order by seq limit ${PAGE.records}
-        ) as changed
-      ), '') as changes`;
-  return (await query.execute(db)).rows[0];
+    select seq, '{"type":"' || type || '","record":' || json || '}' as change from (
+      select seq, type, json from records
+      where "userId" = ${userId} and seq > ${after} and seq <= (${endOfPage(userId, after)})
+      order by seq limit ${PAGE.records}
+    ) as changed
+    union all select counter, null from sync_counters where "userId" = ${userId}`;
+  const { rows } = await query.execute(db);
+  const changed = rows.filter(({ change }) => change !== null);
+  return {
+    counter: rows.find(({ change }) => change === null)?.seq ?? 0,
+    last: changed.reduce((last, { seq }) => Math.max(last, seq), after),
+    changes: changed.map(({ change }) => String(change)),
+  };
 }
 
 /**
