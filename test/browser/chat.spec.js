@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, expectAccessible, test } from '../support/browser.js';
 import { SAMPLE_THERAPIST } from '../support/chat.js';
+import { press } from '../support/page.js';
 import { connectSocket } from '../support/serverClient.js';
 
 const NOT_SENT = /Not sent – tap to retry/;
@@ -8,7 +9,6 @@ const member = (displayName) => ({ displayName, acceptsRoomRules: true });
 
 const log = (page) => page.getByRole('log', { name: 'Messages' });
 const field = (page) => page.getByRole('textbox', { name: 'Message' });
-const press = (page, name) => page.getByRole('button', { name }).click();
 
 async function write(page, text) {
   await field(page).fill(text);

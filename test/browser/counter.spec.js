@@ -1,10 +1,9 @@
 import { DAY, toIso, wallTime } from '#core/time.js';
 import { daysAgo, expect, signInOnScreen, test } from '../support/browser.js';
+import { counter, press } from '../support/page.js';
 
 const dateIn = (timezone, days) => toIso(wallTime(Date.now(), timezone) + days * DAY).slice(0, 10);
-const counter = (page) => page.getByRole('group', { name: /^Free from/ });
 const earned = (page) => page.getByRole('img', { name: /, earned/ });
-const press = (page, name) => page.getByRole('button', { name }).click();
 
 async function resetToNow(page) {
   await press(page, 'Reset date');

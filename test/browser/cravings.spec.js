@@ -1,5 +1,6 @@
 import { daysAgo, expect, expectAccessible, test } from '../support/browser.js';
-import { button, openTab, row, stopTimers } from '../support/logs.js';
+import { row, stopTimers } from '../support/logs.js';
+import { button, openTab } from '../support/page.js';
 
 const craving = (days, fields) => ({
   occurredAt: daysAgo(days),

@@ -1,7 +1,7 @@
 import { daysAgo, expect, expectAccessible, test } from '../support/browser.js';
+import { button } from '../support/page.js';
 
 const link = (within, name) => within.getByRole('link', { name, exact: true });
-const button = (within, name) => within.getByRole('button', { name, exact: true });
 const helpCard = (page) => page.getByRole('alert', { name: 'Help card' });
 
 /** Goes offline before writing, on a device set to US English. */

@@ -1,13 +1,13 @@
 import { daysAgo, expect, expectAccessible, signInOnScreen, test } from '../support/browser.js';
 import {
   bodies,
-  button,
   entryField,
   row,
   setStorageFull,
   stopTimers,
   writeEntry,
 } from '../support/logs.js';
+import { button } from '../support/page.js';
 
 const ENTRY = {
   title: 'Café with Zoë',

@@ -1,15 +1,10 @@
 import { daysAgo, expect, test } from '../support/browser.js';
-import { bodies, button, entryField, row, setStorageFull, storedText } from '../support/logs.js';
+import { bodies, entryField, row, setStorageFull } from '../support/logs.js';
+import { anotherTab, button, storedText } from '../support/page.js';
 
 async function typeDraft(page, text) {
   await entryField(page).fill(text);
   await expect.poll(() => storedText(page)).toContain(text);
-}
-
-async function anotherTab(page, path) {
-  const tab = await page.context().newPage();
-  await tab.goto(path);
-  return tab;
 }
 
 test('field fault 17: 500 characters are back after the app is killed', async ({

@@ -1,14 +1,13 @@
 import { expect, expectAccessible, signInOnScreen, test } from '../support/browser.js';
+import { button, counter } from '../support/page.js';
 
 const PIN = '739146';
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const pinField = (page) => page.getByLabel('PIN', { exact: true });
-const counter = (page) => page.getByRole('group', { name: /^Free from/ });
 
 async function turnOn(page) {
   await page.getByLabel('New PIN', { exact: true }).fill(PIN);
   await page.getByLabel('New PIN again').fill(PIN);
-  await press(page, 'Turn on the lock');
+  await button(page, 'Turn on the lock').click();
   await expect(page.getByText('The lock is on.')).toBeVisible();
 }
 
@@ -56,9 +55,9 @@ test('the app locks at launch with no glimpse of what is behind, while help and 
   }
   expect([...stops].filter(Boolean).sort()).toEqual(['Forgot your PIN?', 'Get help', 'Unlock']);
 
-  await press(page, 'Get help');
+  await button(page, 'Get help').click();
   await expect(page.getByRole('link', { name: 'Call 911' })).toBeVisible();
-  await press(page, 'Back');
+  await button(page, 'Back').click();
   const seen = await page.evaluate(() => globalThis.seen);
   expect(seen).toContain('Enter your PIN');
   expect(seen).not.toMatch(/secret habit|Home/);
@@ -74,7 +73,7 @@ test('leaving locks an open dialog too, and what was typed in it is there afterw
 }) => {
   const page = await openApp(await signUp(), { path: '/settings/lock' });
   await turnOn(page);
-  await press(page, 'Change PIN');
+  await button(page, 'Change PIN').click();
   await page.getByLabel('New PIN', { exact: true }).fill('2580');
   await leaveAndReturn(page);
   await expect(page.getByRole('dialog', { name: 'Locked' })).toBeVisible();
@@ -92,7 +91,7 @@ test('leaving locks an open dialog too, and what was typed in it is there afterw
   await dialog.getByRole('button', { name: 'Change PIN' }).click();
   await expect(page.getByText('Your PIN has been changed.')).toBeVisible();
 
-  await press(page, 'Turn off the lock');
+  await button(page, 'Turn off the lock').click();
   await page.getByLabel('Current PIN').fill('2580');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('button', { name: 'Turn on the lock' })).toBeVisible();
@@ -139,13 +138,13 @@ test('a forgotten PIN is removed by signing in again, and unsent work is kept', 
   await enter(page, PIN);
   await expect(counter(page)).toBeVisible();
   await page.route('**/v1/sync', (route) => route.abort());
-  await press(page, 'Reset date');
-  await press(page, 'Reset my date');
+  await button(page, 'Reset date').click();
+  await button(page, 'Reset my date').click();
   await expect(counter(page)).toHaveAccessibleName(/, 0 days/);
 
   await leaveAndReturn(page);
-  await press(page, 'Forgot your PIN?');
-  await press(page, 'Sign out and remove PIN');
+  await button(page, 'Forgot your PIN?').click();
+  await button(page, 'Sign out and remove PIN').click();
   await expect(page.getByText('You have been signed out.')).toBeVisible();
   await expect.poll(() => page.evaluate(() => localStorage.getItem('lock'))).toBeNull();
   await page.unroute('**/v1/sync');

@@ -4,7 +4,8 @@ import sharp from 'sharp';
 import { DAY, HOUR, MINUTE } from '#core/time.js';
 import { SQLITE_FILE } from '../../server/db/sqlite.js';
 import { daysAgo, expect, expectAccessible, test } from '../support/browser.js';
-import { button, logMood, openTab, row, setStorageFull } from '../support/logs.js';
+import { logMood, row, setStorageFull } from '../support/logs.js';
+import { button, openTab } from '../support/page.js';
 
 const wheelOf = (page) => page.getByRole('radiogroup', { name: 'How do you feel?' });
 

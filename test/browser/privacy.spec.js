@@ -2,14 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { exportKey } from '#core/export.js';
 import { RECORD_TYPES } from '#core/records/types.js';
 import { expect, expectAccessible, signInOnScreen, test } from '../support/browser.js';
+import { entryField } from '../support/logs.js';
+import { press, storedText } from '../support/page.js';
 import { sampleChange } from '../support/serverRecords.js';
 
 const WORDS = 'Трезвость 断酒 👨‍👩‍👧';
-const press = (page, name) => page.getByRole('button', { name }).click();
-const entryField = (page) => page.getByRole('textbox', { name: /^Entry/ });
-
-const stored = async (page) =>
-  JSON.stringify((await page.context().storageState({ indexedDB: true })).origins);
 
 async function download(page, name) {
   const started = page.waitForEvent('download');
@@ -47,7 +44,7 @@ test('field fault 19, field fault 20: the download has every type, unsent work a
   await writeEntry(page, WORDS);
   await page.goto('/journal/entry');
   await entryField(page).fill('Half a thought');
-  await expect.poll(() => stored(page)).toContain('Half a thought');
+  await expect.poll(() => storedText(page)).toContain('Half a thought');
 
   await page.goto('/settings/export');
   const file = await download(page, 'Export');
@@ -90,8 +87,8 @@ test('someone signed out can delete their account, and a device that was offline
   await tablet.evaluate(() => dispatchEvent(new Event('online')));
   await expect(tablet.getByText('Your account has been deleted.')).toBeVisible();
   for (const each of [page, tablet]) {
-    await expect.poll(() => stored(each)).toContain('format');
-    await expect.poll(() => stored(each)).not.toMatch(/secret habit|Written|account\/|token/);
+    await expect.poll(() => storedText(each)).toContain('format');
+    await expect.poll(() => storedText(each)).not.toMatch(/secret habit|Written|account\/|token/);
   }
   await signInOnScreen(tablet, server, person.email);
   await expect(tablet.getByText('What brings you here?')).toBeVisible();

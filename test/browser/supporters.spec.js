@@ -1,7 +1,5 @@
 import { daysAgo, expect, expectAccessible, test } from '../support/browser.js';
-
-const counter = (page, name) => page.getByRole('group', { name });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button, counter, storedText } from '../support/page.js';
 
 async function link(owner, supporter, form = {}) {
   const { id, code } = await owner.call('POST', '/v1/supporter-links', form);
@@ -13,18 +11,6 @@ async function enterCode(page, code) {
   await page.getByLabel('Invite code').fill(code);
   await button(page, 'Use code').click();
 }
-
-/** Every value in the app's storage in this browser, as one text. */
-const storedText = (page) =>
-  page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        indexedDB.open('sobriety').onsuccess = ({ target }) => {
-          const read = target.result.transaction('entries').objectStore('entries').getAll();
-          read.onsuccess = () => resolve(read.result.join() + JSON.stringify(localStorage));
-        };
-      }),
-  );
 
 test('acceptance check 11: a supporter uses a code, sees the counter, and loses it when revoked', async ({
   signUp,

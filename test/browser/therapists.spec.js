@@ -1,7 +1,6 @@
 import { expect, expectAccessible, test } from '../support/browser.js';
+import { button } from '../support/page.js';
 import { OWN_PROFILE, samplePicture, sampleProfile } from '../support/therapists.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function verifiedTherapist({ signUp, server }, changes) {
   const person = await signUp({ role: 'therapist' });

@@ -1,7 +1,7 @@
 import { HOUR } from '#core/time.js';
+import { button } from './page.js';
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+export { button, openTab } from './page.js';
 
 /** A craving, mood or journal entry in its list. */
 export const row = (page, text) => page.getByRole('button').filter({ hasText: text });
@@ -39,17 +39,4 @@ export function setStorageFull(page, full) {
     };
     store.put = full ? refuse : window.workingPut;
   }, full);
-}
-
-/** Every value in the device's storage, as one text. */
-export function storedText(page) {
-  return page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        indexedDB.open('sobriety').onsuccess = ({ target: { result: db } }) => {
-          const read = db.transaction('entries').objectStore('entries').getAll();
-          read.onsuccess = () => resolve(read.result.join());
-        };
-      }),
-  );
 }
