@@ -11,9 +11,16 @@ import { stageOf, STAGES } from './stages.js';
 const AccountNavigator = observer(function AccountNavigator() {
   const stores = useStores();
   const stage = computed(() => stageOf(stores)).get();
-  useEffect(() => stores.start(), [stores]);
+  const { role } = stores.me.user;
+  // Each role needs its own things from the server.
+  useEffect(() => stores.start(), [stores, role]);
   return (
-    <RouteStack key={stage} routes={STAGES[stage]} passing={stage === 'firstSync'}>
+    <RouteStack
+      key={stage}
+      routes={STAGES[stage]}
+      passing={stage === 'firstSync'}
+      afresh={stores.me.roleChanged}
+    >
       <NotificationTaps />
     </RouteStack>
   );

@@ -7,6 +7,7 @@ import { navigation as text } from '../Strings/navigation.js';
 import { useNavigationTheme } from '../Theme/index.js';
 import { AppHeader } from './AppHeader.js';
 import { linkingFor } from './linking.js';
+import { screenLayout } from './screenLayout.js';
 
 /** @import { StackNavigationOptions } from '@react-navigation/stack' */
 /** @import { Route } from './routes/types.js' */
@@ -32,19 +33,23 @@ const SCREEN_OPTIONS = {
 
 /**
  * The screens open to someone at one stage, such as signed out. It starts on the first.
- * @param {{ routes: Route[], passing?: boolean, children?: import('react').ReactNode }} props A
- *   `passing` stage leaves the address alone, so that a link still opens in the stage after it.
+ * @param {object} props
+ * @param {Route[]} props.routes
+ * @param {boolean} [props.passing] Leaves the address alone, so that a link opens in the next stage.
+ * @param {boolean} [props.afresh] Ignores the address, which belongs to the stage before.
+ * @param {import('react').ReactNode} [props.children]
  */
-export function RouteStack({ routes, passing, children }) {
+export function RouteStack({ routes, passing, afresh, children }) {
   const linking = useMemo(() => linkingFor(routes), [routes]);
   const cover = useCover();
   return (
     <NavigationContainer
       theme={useNavigationTheme()}
       linking={passing ? undefined : linking}
+      initialState={afresh ? { routes: [{ name: routes[0].name }] } : undefined}
       documentTitle={{ formatter: (options) => text.pageTitle(cover?.title ?? options?.title) }}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
         {routes.map(({ name, title, component }) => (
           <Stack.Screen
             key={name}

@@ -5,19 +5,27 @@ import {
   setupRoute,
   welcomeRoutes,
 } from './routes/account.js';
+import { chatRoutes, chatTab } from './routes/chat.js';
 import { helpRoutes, urgeRoutes } from './routes/help.js';
 import { homeRoutes, homeTab } from './routes/home.js';
 import { learnRoutes, learnTab } from './routes/learn.js';
 import { logRoutes, logTabs } from './routes/logs.js';
-import { chatTab, inboxTab, peopleRoutes, supporterHomeTab } from './routes/people.js';
 import { premiumRoutes } from './routes/premium.js';
 import { privacyRoutes, signedOutPrivacyRoutes } from './routes/privacy.js';
+import { sharingRoutes, supporterHomeTab } from './routes/supporters.js';
+import { inboxTab, ownProfileRoute, therapistRoute } from './routes/therapists.js';
 import { tabsRoute } from './tabsRoute.js';
 
 /** @import { AccountStores } from '../Stores/AccountStores.js' */
 
 const signedInRoutes = [...accountRoutes, ...privacyRoutes, ...helpRoutes];
-const memberRoutes = [...learnRoutes, ...peopleRoutes, ...premiumRoutes, ...signedInRoutes];
+const memberRoutes = [
+  ...learnRoutes,
+  ...chatRoutes,
+  therapistRoute,
+  ...premiumRoutes,
+  ...signedInRoutes,
+];
 
 /** The screens open to someone at each stage. The last three are the roles. */
 export const STAGES = {
@@ -30,10 +38,11 @@ export const STAGES = {
     ...homeRoutes,
     ...urgeRoutes,
     ...logRoutes,
+    ...sharingRoutes,
     ...memberRoutes,
   ],
   supporter: [tabsRoute([supporterHomeTab, learnTab, chatTab]), ...memberRoutes],
-  therapist: [tabsRoute([inboxTab, learnTab, chatTab]), ...memberRoutes],
+  therapist: [tabsRoute([inboxTab, learnTab, chatTab]), ownProfileRoute, ...memberRoutes],
 };
 
 /**

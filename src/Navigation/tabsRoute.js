@@ -8,6 +8,7 @@ import { useStores } from '../Stores/context.js';
 import { settings } from '../Strings/settings.js';
 import { AppHeader } from './AppHeader.js';
 import { pathsOf } from './linking.js';
+import { screenLayout } from './screenLayout.js';
 
 /** @import { BottomTabBarProps, BottomTabHeaderProps } from '@react-navigation/bottom-tabs' */
 /** @import { Route, Tab } from './routes/types.js' */
@@ -45,7 +46,12 @@ export function tabsRoute(tabs) {
   const RoleTabs = observer(function RoleTabs() {
     const stores = useStores();
     return (
-      <Tabs.Navigator tabBar={tabBar} screenOptions={{ header }} backBehavior="history">
+      <Tabs.Navigator
+        tabBar={tabBar}
+        screenOptions={{ header }}
+        screenLayout={screenLayout}
+        backBehavior="history"
+      >
         {tabs.map(({ name, title, icon, badge, component }) => {
           const options = { title, icon, badge: badge?.(stores) };
           return <Tabs.Screen key={name} name={name} component={component} options={options} />;

@@ -77,8 +77,13 @@ export class Device {
    */
   async signOut(account, ending) {
     const { token, user } = account.session;
-    await account.close({ keepUnsent: ending === 'unauthorized' || ending === 'server_restored' });
-    await this.whileSignedIn(token, async () => {
+    const keepUnsent = ending === 'unauthorized' || ending === 'server_restored';
+    await account.close({ keepUnsent });
+    await this.platform.windows.exclusive(async () => {
+      const present = await this.platform.secrets.get(TOKEN);
+      // Another tab may have taken a sign-out for an expired session, and spared the unsent work.
+      const isWanted = present ? present === token : !keepUnsent;
+      if (!isWanted) return;
       await this.erase(user, ending);
       await this.removeSecrets();
     });

@@ -1,5 +1,5 @@
 import { makeAutoObservable } from 'mobx';
-import { dayNumber } from '#core/time.js';
+import { dayNumber, MINUTE } from '#core/time.js';
 
 /** @import { Device } from '../Services/Device.js' */
 
@@ -19,10 +19,11 @@ export class ClockStore {
 
   /** @returns {() => void} Stops the clock. */
   start() {
-    const timer = setInterval(this.advance, 1000);
+    // No event tells an open app that the timezone has changed.
+    const timers = [setInterval(this.advance, 1000), setInterval(this.readDevice, MINUTE)];
     const stopWatching = this.device.platform.lifecycle.onResume(this.readDevice);
     return () => {
-      clearInterval(timer);
+      timers.forEach(clearInterval);
       stopWatching();
     };
   }

@@ -16,9 +16,9 @@ export class PrivacyStore {
   constructor(stores) {
     this.stores = stores;
     // A file that cannot be removed now is tried again at the next launch or export.
-    const tidy = () => discardSavedFiles().catch(() => {});
-    stores.onOpen(tidy);
-    stores.onClose(() => void tidy());
+    const tidy = () => void discardSavedFiles().catch(() => {});
+    tidy();
+    stores.onClose(tidy);
   }
 
   /**

@@ -63,6 +63,11 @@ export class RoomStore {
     return this.stores.chat.rooms.find(({ id }) => id === this.id);
   }
 
+  /** Not one of this person's rooms, or no room at all. */
+  get isGone() {
+    return this.error instanceof ApiError && [404, 422].includes(this.error.status);
+  }
+
   get unsent() {
     return this.stores.chat.outbox.messages.filter(({ roomId }) => roomId === this.id);
   }
@@ -201,7 +206,7 @@ export class RoomStore {
   /** @param {Error | null} error */
   setError(error) {
     this.error = error;
-    if (error instanceof ApiError && error.status === 404) this.forget();
+    if (this.isGone) this.forget();
   }
 
   markRead() {

@@ -91,12 +91,14 @@ export class SessionStore {
   /** @param {Session} session */
   async openStores(session) {
     const account = new Account(this.app.device, session, (code) => {
-      void this.end(account, this.leaving ?? sessionEndOf(code));
+      if (this.stores?.account === account)
+        void this.end(account, this.leaving ?? sessionEndOf(code));
     });
     const stores = new AccountStores(this.app, account);
     await stores.open();
     runInAction(() => {
       this.stores = stores;
+      this.email = '';
       this.ending = null;
       this.leaving = null;
     });
@@ -132,7 +134,6 @@ export class SessionStore {
   async begin(session) {
     await this.app.device.signIn(session);
     await this.open();
-    runInAction(() => (this.email = ''));
   }
 
   /**
@@ -158,16 +159,18 @@ export class SessionStore {
   }
 
   /**
+   * Signing out wipes the device even when another tab has already closed the account.
    * @param {Account} account
    * @param {Ending} ending
    */
   end(account, ending) {
     return this.inTurn(async () => {
-      if (this.stores?.account !== account) return;
-      runInAction(() => {
-        this.closeStores();
-        this.ending = ending;
-      });
+      if (this.stores?.account === account) {
+        runInAction(() => {
+          this.closeStores();
+          this.ending = ending;
+        });
+      } else if (ending !== 'signed_out') return;
       await this.app.device.signOut(account, ending);
     });
   }

@@ -39,9 +39,14 @@ export class UrgeStore {
     return warnsOfTolerance(this.stores.sobriety.profile?.substanceKinds ?? []);
   }
 
+  /** Apart from `usedLately`, so that years of cravings are not searched each second. */
+  get lastUse() {
+    return this.stores.records.list('craving').find(({ outcome }) => outcome === 'used');
+  }
+
   get usedLately() {
     const { records, clock } = this.stores;
-    return usedLately(records.list('relapse'), records.list('craving'), clock.tick);
+    return usedLately(records.list('relapse'), this.lastUse ? [this.lastUse] : [], clock.tick);
   }
 
   /** @param {string[]} unfinished */

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { userPatch } from '#core/account.js';
 import { validate } from '#core/validation.js';
 
@@ -7,13 +7,24 @@ import { validate } from '#core/validation.js';
 
 /** The signed-in person. Changing them needs a connection. */
 export class UserStore {
+  /** Whether the role has changed since the app opened. */
+  roleChanged = false;
+
+  /** Counts changes, so that a slow read never replaces a newer one. */
+  turn = 0;
+
   /** @param {AccountStores} stores */
   constructor(stores) {
     this.stores = stores;
     this.user = stores.account.session.user;
-    this.turn = 0;
     makeAutoObservable(this, { stores: false, turn: false, user: observableRef });
     stores.onResume(() => this.followDevice());
+    stores.onClose(
+      reaction(
+        () => stores.clock.timezone,
+        () => void this.followDevice(),
+      ),
+    );
   }
 
   /** @param {UserPatch} patch */
@@ -46,9 +57,13 @@ export class UserStore {
     if (patch) this.turn += 1;
     else if (turn !== this.turn) return;
     if (JSON.stringify(user) === JSON.stringify(this.user)) return;
-    runInAction(() => {
-      this.user = user;
-    });
+    this.take(user);
     await app.device.saveUser({ token: account.session.token, user });
+  }
+
+  /** @param {User} user */
+  take(user) {
+    this.roleChanged ||= user.role !== this.user.role;
+    this.user = user;
   }
 }

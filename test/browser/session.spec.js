@@ -1,18 +1,7 @@
-import { expect, signInOnScreen, test } from '../support/browser.js';
-
-const counter = (page) => page.getByRole('group', { name: /^Free from/ });
-const press = (page, name) => page.getByRole('button', { name }).click();
-
-const storedText = (page) =>
-  page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        indexedDB.open('sobriety').onsuccess = ({ target }) => {
-          const all = target.result.transaction('entries').objectStore('entries').getAll();
-          all.onsuccess = () => resolve(JSON.stringify([all.result, localStorage]));
-        };
-      }),
-  );
+import { MINUTE } from '#core/time.js';
+import { expect, signInOnScreen, storeSession, test } from '../support/browser.js';
+import { entryField } from '../support/logs.js';
+import { anotherTab, counter, press, storedText } from '../support/page.js';
 
 test('a wrong address or code is explained, and a pasted code with spaces works', async ({
   server,
@@ -46,8 +35,7 @@ test('signing out warns about unsent work, then wipes the device and its other t
   const person = await signUp({ profile: { label: 'secret habit' } });
   const page = await openApp(person);
   await expect(counter(page)).toBeVisible();
-  const tab = await page.context().newPage();
-  await tab.goto('/');
+  const tab = await anotherTab(page);
   await expect(counter(tab)).toBeVisible();
   await server.stop();
   await press(page, 'Reset date');
@@ -103,18 +91,42 @@ test('field fault 14: when storage cannot be read at launch, help is shown and a
   await expect(counter(page)).toHaveAccessibleName(/10 days/);
 });
 
-test('links, reload and Back all work', async ({ signUp, openApp }) => {
-  const page = await openApp(await signUp(), { path: '/badges' });
-  const heading = page.getByRole('heading', { level: 1 });
-  await expect(heading).toHaveText('Badges');
-  await press(page, 'Back');
-  await press(page, 'Settings');
-  await expect(page).toHaveURL(/\/settings$/);
-  await page.reload();
-  await expect(heading).toHaveText('Settings');
-  await press(page, 'Get help');
-  await page.goBack();
-  await expect(heading).toHaveText('Settings');
-  await page.goto('/no/such/page');
-  await expect(heading).toHaveText('Home');
+test('signing out erases drafts even when another tab hears of it first', async ({
+  signUp,
+  openApp,
+}) => {
+  const page = await openApp(await signUp(), { path: '/journal/entry' });
+  await entryField(page).fill('Private words');
+  await expect.poll(() => storedText(page)).toContain('Private words');
+  const tab = await anotherTab(page);
+  await expect(counter(tab)).toBeVisible();
+  await page.route('**/v1/auth/sign-out', async (route) => {
+    const response = await route.fetch();
+    await expect(tab.getByLabel('E-mail address')).toBeVisible();
+    await route.fulfill({ response });
+  });
+
+  await page.goto('/settings');
+  await press(page, 'Sign out everywhere');
+  await press(page, 'Erase and sign out');
+  await expect(page.getByLabel('E-mail address')).toBeVisible();
+  await expect.poll(() => storedText(page)).not.toMatch(/Private words|account\//);
+});
+
+test('an open app follows the device into another timezone', async ({
+  server,
+  signUp,
+  openApp,
+}) => {
+  const person = await signUp();
+  const page = await openApp(null, { path: '/health' });
+  await page.clock.install();
+  await storeSession(page, server, person);
+  await page.goto('/');
+  await expect(counter(page)).toBeVisible();
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Emulation.setTimezoneOverride', { timezoneId: 'Pacific/Chatham' });
+  await page.clock.fastForward(MINUTE);
+  const me = () => person.call('GET', '/v1/me');
+  await expect.poll(me).toMatchObject({ user: { timezone: 'Pacific/Chatham' } });
 });

@@ -10,10 +10,11 @@ import { useStores } from '../../Stores/context.js';
 import { settings } from '../../Strings/settings.js';
 
 export const SignOutSettings = observer(function SignOutSettings() {
-  const { me, session, sync, records, journal, chat } = useStores();
+  const { me, session, sync, records, journal, chat, urge, therapists } = useStores();
   const [asking, setAsking] = useState(/** @type {'here' | 'everywhere' | null} */ (null));
   const everywhere = asking === 'everywhere';
-  const unsent = records.unsent.length + journal.draftCount + chat.unsentCount;
+  const drafts = journal.draftCount + urge.unfinished.length + (therapists.draft ? 1 : 0);
+  const unsent = records.unsent.length + chat.unsentCount + drafts;
 
   /** @param {'here' | 'everywhere'} where */
   function ask(where) {

@@ -1,0 +1,31 @@
+import House from 'lucide-react-native/icons/house';
+import { InviteScreen } from '../../Screens/Supporters/InviteScreen.js';
+import { SupporterHomeScreen } from '../../Screens/Supporters/SupporterHomeScreen.js';
+import { SupportersScreen } from '../../Screens/Supporters/SupportersScreen.js';
+import { home } from '../../Strings/home.js';
+import { supporters } from '../../Strings/supporters.js';
+
+/** @import { Route, Tab } from './types.js' */
+
+/** @type {Tab} */
+export const supporterHomeTab = {
+  name: 'Home',
+  title: home.title,
+  path: '',
+  icon: House,
+  component: SupporterHomeScreen,
+};
+
+/**
+ * Where someone in recovery chooses who sees their progress.
+ * @type {Route[]}
+ */
+export const sharingRoutes = [
+  { name: 'Supporters', title: supporters.title, path: 'supporters', component: SupportersScreen },
+  {
+    name: 'InviteSupporter',
+    title: supporters.invite.title,
+    path: 'supporters/invite',
+    component: InviteScreen,
+  },
+];

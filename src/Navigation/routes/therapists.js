@@ -1,0 +1,34 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import { EditProfileScreen } from '../../Screens/Therapists/EditProfileScreen.js';
+import { TherapistHome } from '../../Screens/Therapists/TherapistHome.js';
+import { TherapistScreen } from '../../Screens/Therapists/TherapistScreen.js';
+import { chat } from '../../Strings/chat.js';
+import { therapists } from '../../Strings/therapists.js';
+
+/** @import { Route, Tab } from './types.js' */
+
+/** @type {Tab} */
+export const inboxTab = {
+  name: 'Inbox',
+  title: chat.inbox.title,
+  path: '',
+  icon: Inbox,
+  badge: (stores) => stores.chat.inboxCount,
+  component: TherapistHome,
+};
+
+/** @type {Route} */
+export const therapistRoute = {
+  name: 'Therapist',
+  title: therapists.profile.title,
+  path: 'therapists/:therapistId',
+  component: TherapistScreen,
+};
+
+/** @type {Route} */
+export const ownProfileRoute = {
+  name: 'TherapistProfile',
+  title: therapists.form.title,
+  path: 'settings/therapist',
+  component: EditProfileScreen,
+};
