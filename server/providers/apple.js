@@ -1,13 +1,16 @@
 import { createPrivateKey, hash } from 'node:crypto';
 import { decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
-import { IdentityRefused, tokenVerifier, verifiedEmail } from './identityTokens.js';
+import { IdentityRefused, tokenVerifier, vouchedEmail } from './identityTokens.js';
 import { addressSetting, callVendor, fileSetting, VendorError } from './vendor.js';
 
 /** @import { KeyObject } from 'node:crypto' */
 /** @import { Identity } from './identityTokens.js' */
 
 const ISSUER = 'https://appleid.apple.com';
+
+/** The mailboxes that Apple hosts or relays. */
+const HOSTED = /@(icloud\.com|me\.com|mac\.com|privaterelay\.appleid\.com|private\.icloud\.com)$/;
 
 const credentials = {
   APPLE_CLIENT_ID: z.string().optional(),
@@ -72,7 +75,7 @@ export class Apple {
     if (decodeJwt(granted.id_token).sub !== claims.sub) throw new IdentityRefused('OTHERS_CODE');
     return {
       subject: claims.sub,
-      email: verifiedEmail(claims),
+      email: vouchedEmail(claims, (email) => HOSTED.test(email)),
       refreshToken: granted.refresh_token,
     };
   }

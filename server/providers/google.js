@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { tokenVerifier, verifiedEmail } from './identityTokens.js';
+import { tokenVerifier, vouchedEmail } from './identityTokens.js';
 import { addressSetting } from './vendor.js';
 
 /** @import { Identity } from './identityTokens.js' */
@@ -31,14 +31,12 @@ export class Google {
   }
 
   /**
-   * Google answers only for mailboxes that it hosts. Any other may have changed hands since.
    * @param {{ identityToken: string }} proof
    * @returns {Promise<Identity>}
    */
   async identify({ identityToken }) {
     const claims = await this.#verify(identityToken, this.#now());
-    const email = verifiedEmail(claims);
-    const isHosted = Boolean(claims.hd) || email?.endsWith('@gmail.com');
-    return { subject: claims.sub, email: isHosted ? email : null, refreshToken: null };
+    const email = vouchedEmail(claims, (address) => !!claims.hd || address.endsWith('@gmail.com'));
+    return { subject: claims.sub, email, refreshToken: null };
   }
 }

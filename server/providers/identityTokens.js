@@ -52,10 +52,12 @@ export function tokenVerifier({ keysUrl, issuer, audience }) {
 }
 
 /**
- * The token's address, if the provider says that it verified it. Apple may say so in a string.
- * @param {JWTPayload} claims
+ * The token's address, if the provider both verified it and hosts it. Any other mailbox may have
+ * changed hands since it was verified, and its last holder must not open the next one's journal.
+ * @param {JWTPayload} claims Apple may give `email_verified` as a string.
+ * @param {(address: string) => boolean} isHosted
  */
-export function verifiedEmail(claims) {
-  if (String(claims.email_verified) !== 'true') return null;
-  return email.safeParse(claims.email).data ?? null;
+export function vouchedEmail(claims, isHosted) {
+  const address = email.safeParse(claims.email).data;
+  return address && String(claims.email_verified) === 'true' && isHosted(address) ? address : null;
 }

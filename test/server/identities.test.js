@@ -9,6 +9,26 @@ import { withVendor } from '../support/vendors/withVendor.js';
 
 const PROVIDERS = { apple: startApple, google: startGoogle };
 
+/** A token's claims, and whether they open the account that already has the address. */
+const ADDRESSES = {
+  google: [
+    [{ email: 'Sample1@Gmail.com', email_verified: true }, true],
+    [{ email: 'sample2@example.com', email_verified: true, hd: 'example.com' }, true],
+    [{ email: 'sample3@example.com', email_verified: true }, false],
+    [{ email: 'sample4@example.com', email_verified: false, hd: 'example.com' }, false],
+    [{ email: 'sample5@notgmail.com', email_verified: true }, false],
+  ],
+  apple: [
+    [{ email: 'Sample1@iCloud.com', email_verified: true }, true],
+    [{ email: 'sample2@privaterelay.appleid.com', email_verified: 'true' }, true],
+    [{ email: 'sample3@icloud.com', email_verified: false }, false],
+    [{ email: 'sample4@icloud.com', email_verified: 'false' }, false],
+    [{ email: 'sample5@icloud.com' }, false],
+    [{ email: 'sample6@example.com', email_verified: true }, false],
+    [{ email: 'sample7@noticloud.com', email_verified: true }, false],
+  ],
+};
+
 async function setUp(t, provider, startServer = startOnSqlite) {
   const { server, vendor } = await withVendor(t, startServer, PROVIDERS[provider]);
   const send = (proof) => server.client().post(`/v1/auth/${provider}`, proof);
@@ -84,29 +104,16 @@ test('a provider with no keys is off, and half its keys stop the server starting
 });
 
 onEachDatabase(({ startServer }) => {
-  test('Google joins an account only on an address that it hosts', async (t) => {
-    const { server, userFor } = await setUp(t, 'google', startServer);
-    for (const [claims, joins] of [
-      [{ email: 'Sample1@Gmail.com', email_verified: true }, true],
-      [{ email: 'sample2@example.com', email_verified: true, hd: 'example.com' }, true],
-      [{ email: 'sample3@example.com', email_verified: true }, false],
-      [{ email: 'sample4@example.com', email_verified: false, hd: 'example.com' }, false],
-      [{ email: 'sample5@notgmail.com', email_verified: true }, false],
-    ]) {
-      const { user: existing } = await server.signIn(claims.email.toLowerCase());
-      const { id, email } = await userFor(claims);
-      assert.deepEqual([id === existing.id, email], [joins, joins ? existing.email : null]);
-    }
-  });
-
-  test('Apple joins an account only on an address that it verified', async (t) => {
-    const { server, userFor } = await setUp(t, 'apple', startServer);
-    const { user } = await server.signIn();
-    for (const email_verified of [true, 'true', false, 'false', undefined]) {
-      const { id } = await userFor({ email: user.email, email_verified });
-      assert.equal(id === user.id, String(email_verified) === 'true');
-    }
-  });
+  for (const [provider, cases] of Object.entries(ADDRESSES)) {
+    test(`${provider} joins an account only on a verified address that it hosts`, async (t) => {
+      const { server, userFor } = await setUp(t, provider, startServer);
+      for (const [claims, joins] of cases) {
+        const { user: existing } = await server.signIn(claims.email.toLowerCase());
+        const { id, email } = await userFor(claims);
+        assert.deepEqual([id === existing.id, email], [joins, joins ? existing.email : null]);
+      }
+    });
+  }
 
   test('an identity keeps its account, gets a pseudonym, and respects a suspension', async (t) => {
     const { server, signIn, userFor } = await setUp(t, 'google', startServer);
