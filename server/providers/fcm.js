@@ -56,7 +56,7 @@ const messageOf = (token, { notification, data, tag, expiresAt }, now) => ({
   notification,
   data,
   android: {
-    ttl: `${Math.ceil((expiresAt - now) / 1000)}s`,
+    ttl: `${Math.max(0, Math.ceil((expiresAt - now) / 1000))}s`,
     priority: 'high',
     notification: { channel_id: ANDROID_CHANNEL, tag },
   },

@@ -76,6 +76,28 @@ onEachDatabase(({ startServer }) => {
     );
   });
 
+  test("today's log counts however much was synced after it", async (t) => {
+    const { person, runAt } = await setUp(t, { startServer });
+    const ann = await person();
+    await ann.write('mood', { loggedAt: '2026-03-06T00:00:00Z' });
+    await ann.sync(Array.from({ length: 500 }, () => sampleChange('craving')));
+    await runAt('03-06T20:00', '03-07T20:00');
+    assert.deepEqual(ann.reminded(), ['03-07T20:00']);
+  });
+
+  test("deleting a profile id that is not one's own leaves the reminder alone", async (t) => {
+    const { server, person, runAt } = await setUp(t, { startServer });
+    const ann = await person();
+    const updatedAt = server.clock.iso(1);
+    const { results } = await ann.sync([
+      sampleChange('profile', { updatedAt, reminderTime: '21:00' }),
+      sampleChange('profile', { id: randomUUID(), deletedAt: updatedAt }),
+    ]);
+    assert.equal(results[0].status, 'applied');
+    await runAt('03-06T21:00');
+    assert.deepEqual(ann.reminded(), ['03-06T21:00']);
+  });
+
   test('a token is replaced, moves with its phone, and goes with its session', async (t) => {
     const { server, person, runAt, tokens } = await setUp(t, { startServer });
     const ann = await person({ email: 'ann@example.com', token: 'first' });
@@ -177,6 +199,21 @@ test('a dead token is removed, and a fault in the set-up removes none', async (t
     server.clock.advance(DAY);
   }
   assert.deepEqual(ann.reminded(), []);
+});
+
+test('a push that expires while access is being granted costs nobody their token', async (t) => {
+  const { server, fcm, person, runAt, tokens } = await setUp(t);
+  const ann = await person();
+  fcm.fail([500, {}], '/token');
+  await runAt('03-06T20:00');
+  fcm.recover();
+  const held = fcm.holdNext();
+  const running = runAt('03-06T20:59:59');
+  const release = await held;
+  server.clock.advance(5000);
+  release();
+  await running;
+  assert.deepEqual(await tokens(), [ann.pushToken]);
 });
 
 test('a push that may have arrived is not sent again', async (t) => {

@@ -1,12 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql } from 'kysely';
 import { LOG_TYPES } from '#core/records/types.js';
 import { dueReminderTimes } from '#core/reminders.js';
-import { MAX_CHANGES_PER_SYNC } from '#core/sync/protocol.js';
 import { DAY, dayNumber, HOUR, toIso } from '#core/time.js';
 import { SENT_AT_ONCE } from './Pushes.js';
 
-/** @import { Kysely, RawBuilder } from 'kysely' */
+/** @import { Kysely } from 'kysely' */
 /** @import { Context } from '../../context.js' */
 /** @import { SyncTables, Written } from '../sync/index.js' */
 /** @import { Pushes } from './Pushes.js' */
@@ -26,7 +24,9 @@ const GAP_AFTER_TRAVEL = 12 * HOUR;
  * @param {Written[]} written
  */
 export async function copyReminderTimes(trx, written) {
-  const profiles = written.filter(({ type }) => type === 'profile');
+  const profiles = written.filter(
+    ({ type, userId, record }) => type === 'profile' && record.id === userId,
+  );
   if (profiles.length === 0) return;
   const rows = profiles.map(({ userId, record }) => ({
     userId,
@@ -83,26 +83,22 @@ async function claim(db, userIds, { now, timezone, day }) {
 }
 
 /**
- * Those with no log on the day. Only each person's latest changes are searched, so the cost does
- * not grow with their history.
+ * Those with no log on the day. A log counts in its own timezone, and none is a day from UTC.
  * @param {Kysely<SyncTables>} db
  * @param {string[]} userIds
  * @param {Turn} turn
  */
-async function notCheckedIn(db, userIds, { now, day }) {
+async function notCheckedIn(db, userIds, { day }) {
   if (userIds.length === 0) return [];
-  // Joining the type to '' stops it being looked up by key, which would walk every log of a type.
-  /** @type {RawBuilder<{ userId: string, listedAt: string, json: string }>} */
-  const recentLogs = sql`
-    select records."userId", "listedAt", json from sync_counters cross join records
-    where sync_counters."userId" in (${sql.join(userIds)})
-      and records."userId" = sync_counters."userId"
-      and seq > counter - ${sql.lit(MAX_CHANGES_PER_SYNC)}
-      and "listedAt" > ${toIso(now - 2 * DAY)}
-      and type || '' in (${sql.join(LOG_TYPES)})`;
-  const { rows } = await recentLogs.execute(db);
-  const today = rows.filter(
-    ({ listedAt, json }) => dayNumber(listedAt, JSON.parse(json).timezone) === day,
+  const nearby = await db
+    .selectFrom('records')
+    .select(['userId', 'listedAt', 'json'])
+    .where('userId', 'in', userIds)
+    .where('type', 'in', LOG_TYPES)
+    .where((eb) => eb.between('listedAt', toIso((day - 1) * DAY), toIso((day + 2) * DAY)))
+    .execute();
+  const today = nearby.filter(
+    ({ listedAt, json }) => listedAt && dayNumber(listedAt, JSON.parse(json).timezone) === day,
   );
   const checkedIn = new Set(today.map(({ userId }) => userId));
   return userIds.filter((userId) => !checkedIn.has(userId));
