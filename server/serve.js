@@ -3,6 +3,7 @@ import { buildApp } from './app.js';
 import { openContext } from './context.js';
 import { scheduleJobs } from './jobs.js';
 import { keepMemoryLow } from './memory.js';
+import { senderOf } from './providers/mail.js';
 import { readSettings, requireSafeSignIn } from './settings.js';
 
 /** @import { AddressInfo } from 'node:net' */
@@ -20,6 +21,9 @@ export async function serve(env) {
   requireSafeSignIn(settings);
   keepMemoryLow();
   const context = await openContext(settings);
+  if (settings.SMTP_URL && !senderOf(settings)) {
+    context.log.warn('MAIL_FROM is not set, so most mail servers will refuse the sign-in codes');
+  }
   const app = await buildApp(context);
   await app.listen({ port: settings.PORT, host: settings.HOST }).catch((cause) => {
     const advice = 'Choose another PORT or HOST.';

@@ -56,7 +56,7 @@ const serverSettings = z.object({
   MAIL_FROM: z
     .string()
     .regex(/^[^\r\n]+@[^\r\n]+$/, 'must hold an e-mail address')
-    .default('no-reply@localhost'),
+    .optional(),
   TRUST_PROXY: z
     .string()
     .transform((list) =>

@@ -14,13 +14,14 @@ onEachDatabase(({ startServer }) => {
   const mails = [];
   const smtp = new SMTPServer({
     authOptional: true,
+    onAuth: ({ username }, _session, done) => done(null, { user: username }),
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     onRcptTo: ({ address }, _session, done) =>
       done(address.startsWith('bounce') ? new Error(`No mailbox ${address}`) : undefined),
     onData(stream, { envelope }, done) {
       void text(stream).then((raw) => {
-        mails.push({ to: envelope.rcptTo[0].address, raw });
+        mails.push({ from: envelope.mailFrom.address, to: envelope.rcptTo[0].address, raw });
         done();
       });
     },
@@ -56,6 +57,18 @@ onEachDatabase(({ startServer }) => {
     assert.match(body.user.displayName, /^[A-Z][a-z]+ [A-Z][a-z]+$/);
     assert.deepEqual((await server.client(body.token).get('/v1/me')).body, { user: body.user });
     assert.deepEqual(server.printed, []);
+  });
+
+  test('mail comes from MAIL_FROM, or else from the address that signs in to send it', async () => {
+    const SMTP_URL = `smtp://codes%40example.org:secret@127.0.0.1:${smtp.server.address().port}`;
+    for (const MAIL_FROM of [undefined, 'Codes <no-reply@example.org>']) {
+      const sender = await startServer({ settings: { SMTP_URL, MAIL_FROM } });
+      await sender.client().post('/v1/auth/code', { email: 'from@example.com' });
+    }
+    assert.deepEqual(
+      mails.slice(-2).map(({ from }) => from),
+      ['codes@example.org', 'no-reply@example.org'],
+    );
   });
 
   test('an address and a code are read as people type them', async () => {

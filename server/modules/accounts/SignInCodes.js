@@ -4,7 +4,7 @@ import { LONG_CODE_LENGTH } from '#core/account.js';
 import { MINUTE, toIso } from '#core/time.js';
 import { ApiError } from '../../errors.js';
 import { hashOf } from '../../hash.js';
-import { smtpSender } from '../../providers/mail.js';
+import { mailerOf } from '../../providers/mail.js';
 import { SignInLimits } from './SignInLimits.js';
 
 /** @import { Kysely } from 'kysely' */
@@ -46,11 +46,10 @@ export class SignInCodes {
 
   /** @param {Context} context */
   constructor(context) {
-    const { SMTP_URL, MAIL_FROM } = context.settings;
     this.#context = context;
     this.#db = context.db;
     this.#limits = new SignInLimits(context.limits);
-    this.#sendMail = SMTP_URL ? smtpSender(SMTP_URL, MAIL_FROM) : null;
+    this.#sendMail = mailerOf(context.settings);
   }
 
   /**
