@@ -26,7 +26,7 @@ export const inviteForm = z.object({
 
 export const inviteAnswer = z.object({ code: sixDigitCode });
 
-/** A link as its owner sees it. `supporterName` is a display name, once the code has been used. */
+/** A link as its owner sees it. `supporterName` is null until the code has been used. */
 export const supporterLink = z.object({
   id: z.guid(),
   status: z.enum(['open', 'active', 'revoked']),

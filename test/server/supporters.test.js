@@ -195,6 +195,17 @@ onEachDatabase(({ startServer }) => {
     assert.equal((await linksOf(ann))[0].acknowledged, true);
   });
 
+  test('two people who follow each other learn nothing of which posts are whose', async () => {
+    const [ann, bo] = [await owner(), await owner()];
+    await link(ann, { sharedName: 'Annie' }, bo);
+    await link(bo, { sharedName: 'Bobby' }, ann);
+    const links = [...(await linksOf(ann)), ...(await linksOf(bo))];
+    assert.deepEqual(
+      links.map(({ supporterName }) => supporterName),
+      ['Bobby', 'Annie'],
+    );
+  });
+
   test('only the owner can revoke, which ends that link alone and can be repeated', async () => {
     const ann = await owner();
     const [sam, kim] = [await link(ann), await link(ann)];

@@ -24,7 +24,8 @@ export class Supporters {
   }
 
   /**
-   * An owner's active links, and the open ones whose code still works. Newest first.
+   * An owner's active links, and the open ones whose code still works. Newest first. A supporter
+   * whom the owner follows in turn goes by their shared name, which does not give away their posts.
    * @param {string} ownerId
    * @returns {Promise<SupporterLink[]>}
    */
@@ -33,7 +34,16 @@ export class Supporters {
     const rows = await this.#db
       .selectFrom('supporter_links as link')
       .leftJoin('users', 'users.id', 'link.supporterId')
-      .select(['link.id', 'status', 'sharedName', 'invitee', 'displayName as supporterName'])
+      .select(['link.id', 'status', 'sharedName', 'invitee'])
+      .select((eb) => {
+        const sharedInTurn = eb
+          .selectFrom('supporter_links as back')
+          .select('back.sharedName')
+          .whereRef('back.recoveryUserId', '=', 'link.supporterId')
+          .where('back.supporterId', '=', ownerId)
+          .limit(1);
+        return eb.fn.coalesce(sharedInTurn, 'displayName').as('supporterName');
+      })
       .select(['expiresAt', 'redeemedAt', 'acknowledged'])
       .where('recoveryUserId', '=', ownerId)
       .where('status', '<>', 'revoked')
