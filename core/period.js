@@ -16,7 +16,7 @@ export const FREE_DAYS = 30;
 
 /**
  * The logs of a period, each read in its own timezone. One made further east may be dated
- * tomorrow, and is kept.
+ * tomorrow, and is kept. Any later one comes from a wrong clock, and waits for its day.
  * @template {string} Field
  * @template {Record<Field, string> & { timezone: string }} Log
  * @param {readonly Log[]} logs
@@ -32,7 +32,7 @@ export function logsIn(logs, timeField, { today, days }) {
   for (const log of logs) {
     if (log[timeField] < earliest) continue;
     const { day, hour, weekday } = localParts(log[timeField], log.timezone);
-    if (day >= firstDay) placed.push({ log, day, hour, weekday });
+    if (day >= firstDay && day <= today + 1) placed.push({ log, day, hour, weekday });
   }
   return placed;
 }

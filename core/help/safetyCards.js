@@ -40,14 +40,15 @@ export function warnsOfWithdrawal({ startAt, timezone, substanceKinds }, now) {
 export const warnsOfTolerance = (substanceKinds) => !isRuledOut(substanceKinds, LOW_OVERDOSE_RISK);
 
 /**
- * Whether a reset or a "used" dates from the last three days.
+ * Whether a reset or a "used" dates from the last three days. One that a wrong clock dated far
+ * ahead does not count.
  * @param {readonly Pick<Relapse, 'newStartAt'>[]} relapses
  * @param {readonly Pick<Craving, 'occurredAt' | 'outcome'>[]} cravings
  * @param {Instant} now
  */
 export function usedLately(relapses, cravings, now) {
   /** @param {string} instant */
-  const isRecent = (instant) => toMillis(now) - toMillis(instant) < AFTER_USE_LASTS;
+  const isRecent = (instant) => Math.abs(toMillis(now) - toMillis(instant)) < AFTER_USE_LASTS;
   return (
     relapses.some(({ newStartAt }) => isRecent(newStartAt)) ||
     cravings.some(({ outcome, occurredAt }) => outcome === 'used' && isRecent(occurredAt))

@@ -123,5 +123,6 @@ test('a reset or a "used" is recent for three days', () => {
   assert.equal(usedLately(reset, [], '2026-03-04T08:59:00Z'), true);
   assert.equal(usedLately([], craving('used'), '2026-03-04T08:59:00Z'), true);
   assert.equal(usedLately([], craving('resisted'), run.startAt), false);
+  assert.equal(usedLately([], craving('used'), '2025-09-01T09:00:00Z'), false);
   assert.equal(usedLately(reset, craving('used'), '2026-03-04T09:00:00Z'), false);
 });

@@ -78,3 +78,8 @@ test('a mood keeps a name after its emotion leaves the list', () => {
   assert.equal(emotionById('sad', [renamed]).family, 'sadness');
   assert.equal(emotionById('wistful', [renamed]).label, 'Wistful');
 });
+
+test('a mood from a clock set months ahead does not push the real ones out of history', () => {
+  const history = moodHistory([mood(0, 'calm'), mood(-200, 'sad')], month);
+  assert.deepEqual([history.at(-1).day, history.at(-1).mood.emotionId], [today, 'calm']);
+});
