@@ -24,6 +24,8 @@ export class EventBus {
   #log;
   /** @type {Map<string, ((payload: never) => unknown)[]>} */
   #handlers = new Map();
+  /** @type {WeakMap<Db, [topic: string, payload: object][]>} */
+  #heldBack = new WeakMap();
 
   /**
    * @param {Db} db
@@ -55,6 +57,8 @@ export class EventBus {
     if (!transaction) {
       return this.#db.transaction().execute((trx) => this.publish(topic, payload, trx));
     }
+    const held = this.#heldBack.get(transaction);
+    if (held) return void held.push([topic, payload]);
     /** @type {Kysely<Tables>} */
     const trx = transaction;
     // The counter's row lock makes events commit in the order of their numbers, so none is skipped.
@@ -67,6 +71,20 @@ export class EventBus {
       .insertInto('events')
       .values({ seq, topic, payload: JSON.stringify(payload), createdAt: toIso(this.#now()) })
       .execute();
+  }
+
+  /**
+   * Holds back what `work` publishes until it has finished. Every publisher waits for the counter,
+   * so a transaction that went on to take other locks would stall them all, or deadlock with one.
+   * @param {Db} trx
+   * @param {() => Promise<void>} work
+   */
+  async publishAfter(trx, work) {
+    /** @type {[topic: string, payload: object][]} */
+    const held = [];
+    this.#heldBack.set(trx, held);
+    await work().finally(() => this.#heldBack.delete(trx));
+    for (const [topic, payload] of held) await this.publish(topic, payload, trx);
   }
 
   /**

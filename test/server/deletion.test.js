@@ -3,13 +3,16 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
 import { RECORD_TYPES } from '#core/records/types.js';
 import { SQLITE_FILE } from '../../server/db/sqlite.js';
 import { hashOf } from '../../server/hash.js';
 import { bodies, chatter, conversation, newRoom, therapist } from '../support/chat.js';
-import { eventually, onEachDatabase, startServer as startOnSqlite } from '../support/server.js';
+import { eventually, onEachDatabase, startServer } from '../support/server.js';
 import { pullAll, sampleChange } from '../support/serverRecords.js';
 import { OWN_PROFILE, samplePicture, sampleProfile } from '../support/therapists.js';
+import { startRevenueCat } from '../support/vendors/revenueCat.js';
+import { startApple } from '../support/vendors/signIn.js';
 
 /** In everything that the person types. */
 const MARK = 'Qzx-private';
@@ -176,8 +179,45 @@ onEachDatabase(({ startServer, engine }) => {
   });
 });
 
+test('with vendors on, their handles are all that stays, and only until they are told', async (t) => {
+  const [apple, store] = [await startApple(), await startRevenueCat()];
+  const server = await startServer({ settings: { ...apple.settings, ...store.settings } });
+  t.after(() => Promise.all([server.stop(), apple.stop(), store.stop()]));
+  const claims = { sub: MARK, email: 'sample@icloud.com', email_verified: true };
+  const { token, user } = await accepted(
+    server.client().post('/v1/auth/apple', await apple.proof(claims)),
+  );
+  await accepted(server.client(token).post('/v1/entitlement/recheck'));
+  const handles = [user.id, ...apple.refreshTokens];
+
+  await accepted(server.client(token).delete('/v1/me'));
+  assert.deepEqual(filesHolding(server, [MARK, user.email]), []);
+  assert.deepEqual(await tablesHolding(server, handles), ['vendor_erasures']);
+  await server.runJob('premium.deleteCustomers');
+  await server.runJob('identities.revokeTokens');
+  assert.deepEqual(filesHolding(server, handles), []);
+  assert.deepEqual([apple.refreshTokens.size, store.customers.size], [0, 0]);
+});
+
+test('a deletion that waits for a row does not deadlock with its holder', async (t) => {
+  const server = await startServer({ engine: 'postgres' });
+  t.after(server.stop);
+  const ann = await server.signIn();
+  const waiting = sql`select 1 from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  let deleting;
+  // What a sign-out on another device does, held open half way.
+  await server.db.transaction().execute(async (trx) => {
+    await trx.deleteFrom('sessions').where('userId', '=', ann.user.id).execute();
+    deleting = ann.delete('/v1/me');
+    await eventually(async () => (await waiting.execute(server.db)).rows.length > 0);
+    await server.context.events.publish('sample', {}, trx);
+  });
+  await accepted(deleting);
+});
+
 test('rows that moved between pages leave no fragment in the file', async (t) => {
-  const server = await startOnSqlite();
+  const server = await startServer();
   t.after(server.stop);
   const [ann, bo] = [await server.signIn(), await server.signIn()];
   const entries = (word) =>
@@ -191,7 +231,7 @@ test('rows that moved between pages leave no fragment in the file', async (t) =>
 });
 
 test('a read held during the deletion only delays the scrub', async (t) => {
-  const server = await startOnSqlite();
+  const server = await startServer();
   t.after(server.stop);
   const ann = await server.signIn();
   await ann.sync([sampleChange('journal', { body: MARK })]);
@@ -206,7 +246,7 @@ test('a read held during the deletion only delays the scrub', async (t) => {
 });
 
 test('the nightly scrub clears a file too large to rewrite during a request', async (t) => {
-  const server = await startOnSqlite();
+  const server = await startServer();
   t.after(server.stop);
   const file = join(server.env.DATA_DIR, SQLITE_FILE);
   const ann = await server.signIn();

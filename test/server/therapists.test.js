@@ -194,6 +194,23 @@ onEachDatabase(({ startServer }) => {
     ]);
   });
 
+  test('open apps hear when a therapist’s account is suspended or restored', async () => {
+    const person = await therapist('verified');
+    const onlooker = await server.signIn();
+    const socket = await onlooker.connect();
+    // Events arrive in order, so after this one none is left over from the verification.
+    await Promise.all([
+      socket.next('entitlementChanged'),
+      server.services.premium.grant(onlooker.user.id),
+    ]);
+    for (const change of ['suspend', 'unsuspend']) {
+      const heard = socket.next('therapistsChanged');
+      await server.services.accounts[change](person.user.id);
+      await heard;
+      assert.equal(Boolean(await listing(person)), change === 'unsuspend');
+    }
+  });
+
   test('the profile and photo are in the export, and go with the account', async () => {
     const { user } = await therapist('verified', { photo });
     const { therapistProfile } = await exportData(user.id, server.context);

@@ -8,7 +8,11 @@ import { toUser } from './tables.js';
 /** @import { Kysely } from 'kysely' */
 /** @import { User, UserPatch } from '#core/account.js' */
 /** @import { Context } from '../../context.js' */
+/** @import { Erasure } from '../index.js' */
 /** @import { Tables } from './tables.js' */
+
+/** Published with `{ userId }` when an account is suspended or let back in. */
+export const SUSPENSION_CHANGED = 'accounts.suspensionChanged';
 
 export class Accounts {
   #context;
@@ -117,7 +121,10 @@ export class Accounts {
    * @param {string | null} suspendedAt
    */
   async #setSuspendedAt(id, suspendedAt) {
-    await this.#db.updateTable('users').set({ suspendedAt }).where('id', '=', id).execute();
+    await this.#db.transaction().execute(async (trx) => {
+      await trx.updateTable('users').set({ suspendedAt }).where('id', '=', id).execute();
+      await this.#context.events.publish(SUSPENSION_CHANGED, { userId: id }, trx);
+    });
   }
 
   /**
@@ -127,22 +134,32 @@ export class Accounts {
    * @returns {Promise<void>}
    */
   async erase(userId, { eraseMessages = false } = {}) {
-    const context = this.#context;
-    await this.#db.transaction().execute(async (trx) => {
-      for (const module of context.modules) {
-        await module.erase?.(trx, { userId, eraseMessages }, context);
-      }
-      await this.sessions.endForDeletion(trx, userId);
-      const user = await trx
-        .deleteFrom('users')
-        .where('id', '=', userId)
-        .returning('email')
-        .executeTakeFirst();
-      if (user?.email) await this.codes.forget(trx, user.email);
-      await context.limits.forget(trx, userId);
-      await context.events.forget(trx, userId);
-    });
+    const { events, scrub, log } = this.#context;
+    await this.#db
+      .transaction()
+      .execute((trx) =>
+        events.publishAfter(trx, () => this.#remove(trx, { userId, eraseMessages })),
+      );
     // The account is gone either way, and the nightly scrub tries again.
-    await context.scrub().catch((err) => context.log.error({ err }, 'the files were not scrubbed'));
+    await scrub().catch((err) => log.error({ err }, 'the files were not scrubbed'));
+  }
+
+  /**
+   * @param {Kysely<Tables>} trx
+   * @param {Erasure} erasure
+   */
+  async #remove(trx, erasure) {
+    const context = this.#context;
+    const { userId } = erasure;
+    for (const module of context.modules) await module.erase?.(trx, erasure, context);
+    await this.sessions.endForDeletion(trx, userId);
+    const user = await trx
+      .deleteFrom('users')
+      .where('id', '=', userId)
+      .returning('email')
+      .executeTakeFirst();
+    if (user?.email) await this.codes.forget(trx, user.email);
+    await context.limits.forget(trx, userId);
+    await context.events.forget(trx, userId);
   }
 }

@@ -99,13 +99,10 @@ export class Premium {
   }
 
   /**
-   * A store check locks the entitlement before it publishes. Erasure does the same, so the two
-   * never deadlock.
    * @param {import('../../db/index.js').Db} trx
    * @param {string} userId
    */
   async erase(trx, userId) {
-    await trx.deleteFrom('entitlements').where('userId', '=', userId).execute();
     if (this.store) await this.erasures.add(userId, trx);
   }
 

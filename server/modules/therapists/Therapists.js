@@ -20,7 +20,7 @@ import {
 
 /** @typedef {{ status: TherapistStatus, name: string, takingClients: boolean }} Standing */
 
-/** Published with `{ userId }` when a therapist is verified or suspended, or is pending again. */
+/** Published when a therapist is verified or suspended, or is pending again. */
 export const STANDING_CHANGED = 'therapists.standingChanged';
 
 const SAVES = { name: 'therapist profile saves', most: 60, per: HOUR };
@@ -117,7 +117,7 @@ export class Therapists {
       });
       if (photo !== undefined) await writePhoto(trx, userId, photo);
       if (before && before.status !== status) {
-        await events.publish(STANDING_CHANGED, { userId }, trx);
+        await events.publish(STANDING_CHANGED, {}, trx);
       }
     });
   }
@@ -158,7 +158,7 @@ export class Therapists {
       let update = trx.updateTable('therapist_profiles').where('userId', '=', userId);
       if (credentials) update = update.where('credentials', '=', credentials);
       const { numUpdatedRows } = await update.set({ status }).executeTakeFirstOrThrow();
-      if (numUpdatedRows) await this.#context.events.publish(STANDING_CHANGED, { userId }, trx);
+      if (numUpdatedRows) await this.#context.events.publish(STANDING_CHANGED, {}, trx);
       return numUpdatedRows > 0;
     });
   }

@@ -1,18 +1,21 @@
+import { SUSPENSION_CHANGED } from '../accounts/index.js';
 import { STANDING_CHANGED } from './Therapists.js';
 
 /** @import { Module } from '../index.js' */
 
 export { routes } from './routes.js';
-export { STANDING_CHANGED, Therapists as Service } from './Therapists.js';
-
-/** @typedef {import('./Therapists.js').Standing} Standing */
+export { Therapists as Service } from './Therapists.js';
 
 /**
  * Anyone may be looking at the list, so everyone hears, and nobody is told whom it concerns.
  * @type {Module['sockets']}
  */
-export const sockets = (realtime, { events }) => {
-  events.on(STANDING_CHANGED, () => realtime.io.local.emit('therapistsChanged', {}));
+export const sockets = (realtime, { events, services: { therapists } }) => {
+  const announce = () => realtime.io.local.emit('therapistsChanged', {});
+  events.on(STANDING_CHANGED, announce);
+  events.on(SUSPENSION_CHANGED, async (/** @type {{ userId: string }} */ { userId }) => {
+    if (await therapists.profileOf(userId)) announce();
+  });
 };
 
 /** @type {Module['exportData']} */
