@@ -201,6 +201,10 @@ test('after a gap longer than a page, the room shows the newest and scrolls back
     await expect(page.getByText('Line 0.')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [50] });
   await expect(log(page)).toContainText(/Line 1\.[^]*Line 5\.[^]*Line 6\./);
+
+  await say(server, ann, room.id, ...Array.from({ length: 20 }, (_, n) => `Later ${n + 1}.`));
+  await expect(log(page)).toContainText('Later 20.');
+  await expect(page.getByText('Line 1.', { exact: true })).toBeInViewport();
 });
 
 test('a therapist answers from the inbox, and a lapse of premium is explained to both', async ({

@@ -78,7 +78,7 @@ describe.each(Object.keys(STAGES))('at the stage %s', (stage) => {
       // This stage lasts only while the server is away, and leaves links for the stage after it.
       globalThis.fetch = () => Promise.reject(new TypeError('No network'));
       await launch('/', 'Try again');
-      screen.UNSAFE_getByType(FirstSyncScreen).props.navigation.navigate(route);
+      screen.UNSAFE_getByType(FirstSyncScreen.type).props.navigation.navigate(route);
       await see(row.shows);
     },
   );

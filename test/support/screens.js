@@ -39,12 +39,13 @@ export const SCREENS = Object.entries({
   supporter: [
     ['Home', '/', 'Sample loved one'],
     ['Learn', '/learn', 'Up next'],
-    ['Paywall', '/premium', 'More support, when you want it'],
+    ['Paywall', '/premium', 'Not now'],
     ['Settings', '/settings', 'Sign out everywhere'],
   ],
   therapist: [
     ['Inbox', '/', 'Sample Heron'],
     ['Room', '/rooms/:conversation', 'Fridays after work'],
+    ['Paywall', '/premium', 'Not now'],
     ['TherapistProfile', '/settings/therapist', 'Licence number'],
     ['Settings', '/settings', 'Sign out everywhere'],
   ],

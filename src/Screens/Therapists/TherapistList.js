@@ -3,6 +3,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { observer } from 'mobx-react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Card } from '../../Components/Card.js';
+import { virtualList } from '../../Components/controls/virtualList';
 import { EmptyState } from '../../Components/EmptyState.js';
 import { Icon } from '../../Components/Icon.js';
 import { Row } from '../../Components/Row.js';
@@ -59,6 +60,7 @@ export const TherapistList = observer(function TherapistList() {
   return (
     <Screen scroll={false}>
       <FlatList
+        {...virtualList}
         data={data.therapists}
         keyExtractor={({ userId }) => userId}
         renderItem={({ item }) => <TherapistRow therapist={item} />}
