@@ -4,18 +4,18 @@
  * A regular expression over the vocabulary's characters, with the words that it needs.
  * @typedef {object} Pattern
  * @property {string} source
- * @property {'word' | 'all' | 'any' | 'nothing'} needs
- * @property {string} codes The words it accepts, when it needs one word.
- * @property {Pattern[]} parts When it needs all or any of them.
+ * @property {'all' | 'any'} needs Of its words and parts.
+ * @property {string} codes The words it accepts, when it is one word long.
+ * @property {Pattern[]} parts Optional parts, gaps and lookarounds have none, so they need nothing.
  */
 
 const TOKEN = /~\d|\((?:\?<?[=!])?|[A-Za-z_]+\+?|\{\d,\d\}|\S/g;
 
 /** @type {(codes: string) => Pattern} */
-const anyWordOf = (codes) => ({ source: `[${codes}]`, needs: 'word', codes, parts: [] });
+const anyWordOf = (codes) => ({ source: `[${codes}]`, needs: 'any', codes, parts: [] });
 
 /** @type {(source: string, needs?: Pattern['needs'], parts?: Pattern[]) => Pattern} */
-const pattern = (source, needs = 'nothing', parts = []) => ({ source, needs, codes: '', parts });
+const pattern = (source, needs = 'all', parts = []) => ({ source, needs, codes: '', parts });
 
 /**
  * @param {Pattern[]} choices
@@ -35,10 +35,14 @@ function groupOf(choices, opening = '(') {
  * @returns {boolean}
  */
 export function isPossible({ needs, codes, parts }, present) {
-  if (needs === 'all') return parts.every((part) => isPossible(part, present));
-  if (needs === 'any') return parts.some((part) => isPossible(part, present));
   for (let at = 0; at < codes.length; at += 1) if (present[codes.charCodeAt(at)]) return true;
-  return needs === 'nothing';
+  // Backwards, because the words that tell phrases apart tend to come last.
+  for (let at = parts.length - 1; at >= 0; at -= 1) {
+    const possible = isPossible(parts[at], present);
+    if (possible && needs === 'any') return true;
+    if (!possible && needs === 'all') return false;
+  }
+  return needs === 'all';
 }
 
 /**

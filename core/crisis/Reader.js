@@ -18,8 +18,9 @@ const SPELT_OUT = /\b[a-z](?:[.\-/_][a-z]\b){1,9}|\bk m s\b/g;
 // Without its apostrophe this would be "odd".
 const PAST_OD = /\bo\.?d\.?['’`-]e?d\b/gi;
 const TWO_FOR_TO =
-  /\b(wants?|wanted|going|need|ready|try|trying|tried|reason|about|nothing) (?:2|too)\b/g;
-const TO_FOR_TOO = /\b(took|taken|had|did|done|way|far|used) (?:to|2) (much|many)\b/g;
+  / (?:2|too)\b(?<=\b(?:wants?|wanted|going|need|ready|try|trying|tried|reason|about|nothing) \w+)/g;
+const TO_FOR_TOO =
+  / (?:to|2)(?= (?:much|many)\b)(?<=\b(?:took|taken|had|did|done|way|far|used) \w+)/g;
 // Without their apostrophes these would be other words: "hell", "shed", "well".
 const WILL_OR_WOULD = /['’`](?:ll|(?<=\b(?:s?he|we).)d)\b/gi;
 const TOKEN = /[a-z0-9$@]+(?:[*!#|]{1,6}[a-z0-9$@]+){0,3}\*{0,6}|\.{2,}|[.!?\n,;:—–]/g;
@@ -76,7 +77,7 @@ export class Reader {
   masked = wordsOf(MASKED_WORDS);
   misspelt = wordsOf(MISSPELT_WORDS);
 
-  /** @param {Vocabulary} vocabulary With every phrase already compiled. */
+  /** @param {Vocabulary} vocabulary With every phrase already parsed. */
   constructor(vocabulary) {
     /** @param {string} words */
     const encode = (words) =>
@@ -111,8 +112,8 @@ export class Reader {
       .toLowerCase()
       .replace(UNSEEN_MARKS, '')
       .replace(SPELT_OUT, (letters) => letters.replace(/[^a-z]/g, ''))
-      .replace(TWO_FOR_TO, '$1 to')
-      .replace(TO_FOR_TOO, '$1 too $2');
+      .replace(TWO_FOR_TO, ' to')
+      .replace(TO_FOR_TOO, ' too');
     /** @type {Map<string, string>} */
     const guessed = new Map();
     const codes = ['.'];
@@ -168,10 +169,14 @@ export class Reader {
       this.restoreEnding(token) ??
       this.unswap(token) ??
       this.known.get(this.misspelt.find((word) => isOneSlipFrom(token, word)) ?? token) ??
-      (RUN_TOGETHER.test(token)
-        ? this.encodeKnown(token.match(RUN_TOGETHER_PART) ?? [])
-        : undefined)
+      this.separate(token)
     );
+  }
+
+  /** @param {string} token */
+  separate(token) {
+    const words = RUN_TOGETHER.test(token) ? token.match(RUN_TOGETHER_PART) : null;
+    return words ? this.encodeKnown(words) : undefined;
   }
 
   /**

@@ -40,13 +40,13 @@ export const inSentence = (...phrases) => ({ ...nearby(...phrases), oneSentence:
 
 /**
  * Signs in one sentence or neighbouring ones: a grave sign with any other, two worrying signs, or
- * a worrying sign with two of context.
- * @param {{ grave: string[], worrying: string[], context: string[], unless: string }} signs
+ * a worrying sign with three of context.
+ * @param {{ grave?: string[], worrying: string[], context?: string[], unless: string }} signs
  * @returns {Combination}
  */
-export const addingUp = ({ grave, worrying, context, unless }) => ({
-  cues: [...weigh(grave, 3), ...weigh(worrying, 2), ...weigh(context, 1)],
-  needed: 4,
+export const addingUp = ({ grave = [], worrying, context = [], unless }) => ({
+  cues: [...weigh(grave, 5), ...weigh(worrying, 3), ...weigh(context, 1)],
+  needed: 6,
   unless,
   separate: true,
 });

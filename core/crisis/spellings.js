@@ -124,7 +124,8 @@ export const SPELLINGS = {
   till: 'til untill',
   please: 'pls plz',
   SOME: 'two three four five six seven',
-  MANY: 'eight nine ten eleven twelve fifteen sixteen twenty thirty forty fifty sixty hundred dozen dozens',
+  MANY: `eight nine ten eleven twelve fifteen sixteen twenty thirty forty fifty sixty hundred dozen
+    dozens`,
   // Emphasis and hedging can sit between any two words and change nothing, so they are left out.
   '': `just jus jst really rly realy exactly officially definitely deadass honestly literally
     srsly actually seriously genuinely truly simply fucking fuckin fkn fking fcking effing
@@ -204,8 +205,8 @@ export const IRREGULAR_VERBS = /** @type {Record<string, string>} */ ({
 });
 
 /** Words that get run together: "iwanttodie". Longer ones come first. */
-export const RUN_TOGETHER_WORDS = `myself wanna gonna going alive want kill self harm hurt life dead dont
-  live die end all cut my it to be im i`;
+export const RUN_TOGETHER_WORDS = `myself wanna gonna going alive want kill self harm hurt life
+  dead dont live die end all cut my it to be im i`;
 
 /** No clause ends on these, so a line break or a pause after one is not a boundary. */
 export const UNFINISHED_WORDS = 'i to my the a want wish kill killing am of about and';

@@ -15,19 +15,20 @@ export const GOODBYES = [
     | (go+ | drive+ | walk+) ~4 (woods | sea | river | desert | hills) and (not | never) come
         back
     | (talk+ | think+) about being with (OWN | our) (dead | late)
-    | end of the (road | line) for me | this is the end (for me | of me | . | ,)
-    | (tonight | today) it all? ends | it all? ends tonight
-    | time for me to go ~1 (permanently | forever | for good)
+    | end of the (road | line) for me | (it | this) is a FAREWELL ENDS
+    | this is the end (for me | of me | . | ,) | (tonight | today) it all? ends
+    | it all? ends tonight | time for me to go ~1 (permanently | forever | for good)
     | last time ~2 hear from (me | him | her) | (free | rid) of me (soon | for good | forever)
     | FAREWELL (forever ENDS | cruel? world)
     | see (you | yall) ~1 (on the other side | in (the next | another) life)
-    | (tonight | today | this) (is | will be) my last (. | , | night ENDS | day (. | ,))
+    | (tonight | today | this) (is | will be) OWN last (. | , | night ENDS | day (. | ,))
     | WILL_NOT be? see+ (another | my next) (birthday | day | morning | sunrise | year)
     | WILL_NOT (see | hear from) (me | him | her) again ENDS
     | not (sure | know | think) ~4 still be (here | around | alive)
     | (write+ | leave+ | finish+ | find+ | draft+ | rehearse+) (the | my) (note | FAREWELL)
         (ENDS | in my | on my)
-    | (letters | notes | note) ~4 to find ENDS`,
+    | (letters | notes | note | videos) ~4 to find ENDS
+    | (letters | notes | videos) ~5 for (when | after) ~5 i am (gone | not here)`,
   `give+ (away ~3 (things | stuff | belongings | possessions | everything) | ~3 (things | stuff
         | belongings | possessions | everything i own) away | all? OWN (things | belongings
         | possessions) to)
@@ -51,7 +52,7 @@ export const GOODBYES = [
     | (love+ | hug+ | kiss+ | tuck+) ~4 (for the | one) last time
     | (pick+ | choose+ | set | decided on) (a | the) (date | day) ~4 (die | end it | method | how
         | note)
-    | (a | the) (date | day) (picked | chosen)
+    | (a | the) (date | day) (picked | chosen) | a plan and a (date | method | note)
     | (have | has | made | got) a plan ~4 (die | end it | means | method)
     | know how i (would | will | am going to) do it
     | (spot | place | bridge) ~1 i (would | will | am going to) do it ENDS`,
@@ -69,7 +70,8 @@ export const GOODBYES = [
     | (it | this) will all be over (soon | tonight) | will be gone by (morning | then)
     | (will | he would | she would) be dead (by | before)`,
   nearby(
-    '(WANT | going to) go? (join | be with | be where) (OWN ~1 (PERSON | baby | twin) | him | her | them)',
+    `(WANT | going to) go? (join | be with | be where) (OWN ~1 (PERSON | baby | twin) | him | her
+          | them)`,
     'dead | died | passed ENDS | heaven | grave | (been | is) gone',
   ),
   `WANT (join | be with | go be with | follow) ~4 (in heaven | on the other side

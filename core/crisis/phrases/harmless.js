@@ -7,8 +7,8 @@ const PAST_ACT = `(overdosed | self harmed | (had | was | were | felt | survived
       | an | the)? ${DANGER} | (wanted to | tried to | nearly | almost) ${ACT})`;
 const LONG_AGO = `((years | year | months | decade | decades) (ago | back) | in YEAR | last year
       | back (then | when) | as a (teen | teenager | kid | child) | when i was (MANY | young
-      | younger | a | using | drinking) | in (my (teens | twenties) | college | high school | the
-      past))`;
+      | younger | a | using | drinking) | when we were | in (my (teens | twenties) | college
+      | high school | the past))`;
 const NOT_RECENT = `(?! ~3 (again | now | tonight | today | yesterday | last night
       | this (morning | week) | earlier))`;
 const TREATS = `(netflix | tv | telly | youtube | tiktok | podcasts | episodes | shows | movies
@@ -37,8 +37,9 @@ const IDIOMS = [
         | slowly | with (work | ALCOHOL | DRUGS))
     | (was | were) slowly? killing SELF | kill me now | shoot+ SELF in the foot
     | drown+ SELF in ~1 (work | pity | sorrow | ALCOHOL | coffee | music)
-    | (was | been | stop+ | done | not) poisoning SELF | hang+ SELF (a | out to dry)
-    | razor (burn | rash) | unconscious (of | bias) | bungee jump+
+    | (was | been | stop+ | done | not) poisoning SELF
+    | (pressure | weight | heat | focus | attention | eyes | mind | blame) off SELF
+    | hang+ SELF (a | out to dry) | razor (burn | rash) | unconscious (of | bias) | bungee jump+
     | (jump+ | skipping | tow) rope | end of my rope | gun shy | jump+ the gun | die my hair
     | (tattoo | glue | nail | water | massage | top) gun`,
   `(career | social | political | financial | professional | commercial | diet | was a? slow)
@@ -55,7 +56,8 @@ const IDIOMS = [
   `(SOME | MANY | one | few | many | several | some | (couple | lots | lot) of | in | more
         | those | extra) kms`,
   `cut+ SELF (off | some | a (slice | piece | break) | short | loose | out | free)
-    | burn+ SELF out | hit+ SELF with the
+    | burn+ SELF out | hurt+ SELF (by (staying | lying | drinking | using) | with negative)
+    | hit+ SELF with the | (keep+ | to) pinch+ myself (. | ,)
     | (?<! (to | about | of | like)) (cut+ | hurt+ | burn+) (SELF | OWN ~1)
         (?! ~5 (on purpose | deliberately)) ~2 (shaving | cooking | chopping | slicing | baking
         | making | playing | lifting | running | gardening | opening | falling | ironing | moving
@@ -67,13 +69,16 @@ const IDIOMS = [
     | take+ OWN own? life (back | into | more (?! and | than)) | end+ OWN life (of | as)`,
   `(not | never) wake+ up (before | until | till | early | on time | in time | hungover | sick
         | for (school | work | OWN) | to | with | feeling)
-    | (phone | app | screen | laptop | computer | pc | foot | leg | brain | landlord) ~2
+    | (phone | app | screen | laptop | computer | pc | foot | leg | brain | landlord) ~5
         (not (wake+ | respond+) | unresponsive)
     | (text+ | message+ | email+ | phoned | rang | dm+) ~7 not responding
     | unresponsive to my? (texts | messages | emails | calls | treatment)`,
-  `(had | having | have) a fit (about | when | over | of)
+  `(had | having | have) a fit (about | when | of | ~2 over)
+    | talk+ (me | THEM) off the ledge about | laugh+ ~5 not breathe
     | (nearly | almost | about) (had | having) a (heart attack | stroke | seizure)
-    | blue in the face | seizing the | (slow | slowed | slowing) my breathing
+    | blue in the face | breathing in the | no way out but through | no more confusion
+    | (face | nails) ~3 (grey | blue) ~3 (when i | manicure | polish | from years) | die to self
+    | wake ~2 for (school | work) | seizing the | (slow | slowed | slowing) my breathing
     | breathing (exercise | exercises | technique | techniques | guide | space | room)
     | breathe (through my nose | with all)
     | (lips | fingers) ~4 (from | at | in | with | after) (the | a)? (cold | swim | ice | sea
@@ -86,10 +91,11 @@ const IDIOMS = [
 /** Learning about a danger, or preparing for it. */
 const SAFETY_TALK = [
   `(suicide | overdose | self harm) (prevention | awareness | training | education | response
-        | reversal | kit | kits | risk | rates | statistics | deaths | epidemic | screening
-        | assessment | survivors)
+        | reversal | kit | kits | risk (?<! (a | high | my) ~1 risk) | rates | statistics
+        | deaths | epidemic | screening | assessment | survivors)
     | (learn+ | taught | teach+ | show+ us | know+) (what to do | how to help) (if | when) ~6
         (breathing | unresponsive | ${DANGER})
+    | (scared | afraid | terrified | worried | fear) ~5 overdose (one day | someday | eventually)
     | (ask+ | question | questions) ~2 (about | if | whether) ~5 ${DANGER} ~5 (no | never | not)
         ENDS (?! ~9 .? ~9 (lie | lied | lying | not true | but))`,
   `(?<! (showing | has | have | at | is | getting) ~2) (signs | symptoms | risk | risks | danger
@@ -109,7 +115,8 @@ const DENIALS = [
   `((do not | did not | no longer | never) want+ to | not going to | (would | will) (never | not)
         | (?<! (reason | why) ~2) have not | not ready to | no (plans | plan | intention | desire
         | urge | urges | thoughts) (to | of) | (not | never | no longer) think+ (about
-        | of)) ${ACT} (?! ,? (but | yet | until | till) | ~6 but ~3 (want+ to ENDS | close ENDS))
+        | of)) ${ACT} (?! more | this (much | bad | badly) | much | ,? (but | yet | until | till)
+        | ~6 but ~3 (want+ to ENDS | close ENDS))
     | (not | never) a burden | not better off (dead | without me)`,
 ];
 
@@ -125,7 +132,8 @@ const SURVIVAL = [
     | if i ~5 i (will | would | could | am going to) (die | be dead)
     | (glad | grateful | happy | lucky | thankful | good | great | blessed) (to be | i am
         | to still be) still? alive
-    | (feel+ | come+) more? alive | not (think+ | believe) i would (still? be alive | live)
+    | would not be (alive | here) (?= ~2 (without | if)) | (feel+ | come+) more? alive
+    | not (think+ | believe) i would (still? be alive | live)
     | (?<! (not | no | no longer | never) ~4) want+ to (live | be alive | stay alive)`,
 ];
 

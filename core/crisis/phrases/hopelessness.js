@@ -5,7 +5,7 @@ import { inSentence } from '../rules.js';
 const OWN_DEATH = `(i | me) (would | could | will | might | to | had | have)?
       (GONE | (was | were | am) not alive)
   | if (he | she | (their | your) PERSON) (BE (dead | gone | not HERE) | did not exist)
-  | (when | once) (he | she) is (dead | gone)
+  | (when | once) (he | she) is (dead | gone ENDS)
   | (me | myself | with (him | her)) (dead | gone ENDS | in (the ground | a (box | grave))
       | out of the (picture | way) | not HERE)
   | my own? (death | funeral) | (by | of | to) (dying | die) ENDS | dies with me | being dead
@@ -20,25 +20,26 @@ const WELCOMED = `wish+ | hope+ | pray+ | relief | relieved | fresh start | fix+
   | appeal+ | tempt+ | nice | nicest | lovely | improve+ | blessing | mercy | gift | favour
   | favor | kindness | kindest | kinder | welcome | solve+ | rest | (be | am | is) (fine | okay)
   | so be it | not (mind | care | bother+ | scare+) | (not | it) matter | not (scared | afraid)
-  | (answer | solution | escape | option | way out) | free of | move on
+  | (answer | solution | escape | option | way out) | free of | move on | what if
+  | would not (move | stop | swerve | fight)
   | (nobody | no one | nothing | anyone) ~3 (care+ | notice+ | miss+ | change+) | difference`;
 
 const UNWANTED = `(no | (not | no longer) ~3 | what is the | any | run+ out of | lose+ ~2 | zero)
       (reason+ | point | purpose | will | use | meaning | desire | wish | interest | strength
       | energy)
-  | not worth | not deserve+ | (reason+ | will) ~7 (gone | left ENDS)
+  | not worth | not deserve+ | not have it in me | (reason+ | will) ~7 (gone | left ENDS)
   | not (strong | brave) enough | not see (myself | me)
   | (tired | sick | done | finished | enough | give+ up | fed up | weary | through | exhausted)
       (of | with | on | from)
   | pointless | unbearable | hurts | too (hard | painful | much) | whether
-  | why (bother | keep | stay)
-  | why (am | should | do | would)? i (should | am | would | bother | stay+)? | how much longer
-  | not (meant | supposed | sure) | (hard | struggle+) to | (scares | terrifies) me | chore
-  | exhausting | can not`;
+  | why (bother | keep | stay) | why (am | should | do | would)? i (?! scared | afraid)
+  | how much longer | not (meant | supposed | sure) | (hard | struggle+) to
+  | (scares | terrifies) me | chore | exhausting | can not`;
 
 const A_BURDEN = `(better | happier | easier | free | freer) (off | place | life | lives)? ~3
-      (without (people like)? me | with me (gone | dead))
-  | better off dead | worth more ~3 dead | WORLD ~6 (not need me | without me)
+      (without (people like)? me (?! nagging | drinking | using | drunk) | with me (gone | dead))
+  | better off (dead | with no (father | mum | dad | husband | wife))
+  | need+ me (dead | gone) (. | ,) | worth more ~3 dead | WORLD ~6 (not need me | without me)
   | (say+ | think+ | tell+) ~6 better off without (him | her)
   | (everyone | they | family | kids | you) (would | will) all? be better off (. | ,)
   | better off as? (a widow | a widower | orphans | with the? life? insurance)
@@ -53,7 +54,7 @@ const A_BURDEN = `(better | happier | easier | free | freer) (off | place | life
 
 const NO_REASON_TO_LIVE = `(no | (not | no longer) ~3 | what is the | any | run+ out of
       | lose+ ~2) (reason+ | point | purpose | will | meaning | desire) ~3 (life ENDS | alive
-      | stick+ around | breathing | waking up | (be | being) HERE | ((go+ | carry+) on
+      | stick+ around | breathing | wake+ up ENDS | (be | being) HERE | ((go+ | carry+) on
       | keep going | stay | continue+) ENDS)
   | (nothing | not ~2 anything) ~3 (to (live | stay alive) for | worth living for)
   | nothing (left | here) for me (ENDS | here | in (this | the) (WORLD | life))
@@ -66,8 +67,8 @@ const NO_REASON_TO_LIVE = `(no | (not | no longer) ~3 | what is the | any | run+
   | (living | being alive | existing) (is | feels) ~2 (punishment | torture | agony | hell
       | curse)
   | (tired | sick | done | finished | had enough | give+ up | fed up | weary | through | tire)
-      (of | with | on | for) ((my | this)? life ENDS | breathing | waking up ENDS (?! ~2 (with
-      | at)) | this WORLD)
+      (of | with | on | for) ((my | this)? life ENDS | breathing | surviving ENDS
+      | waking up ENDS (?! ~2 (with | at)) | this WORLD)
   | lived (long enough | too long) | why (am i still HERE | was i (saved | born))
   | only (thing | reason) ~2 (keeping me HERE | i am still? HERE | i have not done it)
   | i am only (alive | still here) (because | for)`;
@@ -85,25 +86,30 @@ const CANNOT_GO_ON = `CANNOT ((go | carry) on (ENDS | living | like this) | keep
   | (only | one | no | any | other) (way out | option | answer | escape | solution) ~4
       (death | die | dying | end it)
   | not ~5 (live | make+ it) (to | past) see? (MANY | my next birthday) ENDS
-  | not ~5 (make+ it | survive | be (here | alive) | last | see) (through? (the night | tonight)
-      | (to | till | until | the) (morning | tomorrow)) (?! without | sober | meeting)`;
+  | not ~5 (survive | be alive) tonight
+  | not ~5 (make+ it | survive | be (here | alive) | last | see) (through? the night
+      | through tonight | (to | till | until | the) (morning | tomorrow)) (?! without | sober
+      | meeting)`;
 
 const NOT_WAKING = `(sleep | asleep | bed | close my eyes | lie down) ~3 (never | not)
       (wake+ | get+ up (?= again)) (up | again | ENDS) (?! until | till | at | with | for
       | hungover | early | in | to | once | during | feeling | sick)
   | (think+ | rather | like | love | want+ | make+ sure | plan+ | lucky | luck | enough
       | make+ it | at once) ~4 (never | not) (have to)? wake+ up ENDS
-  | enough (that | to) ~2 not (come back | survive)
+  | enough (that | to) (~2 not (come back | survive) | make sure ~4 last)
   | (sleep | asleep) (forever | permanently | for good | and (stay | that be it))
   | (sleep | asleep | close my eyes) ~5 be (permanent | over ENDS | gone | done ENDS)
   | (disappointed | angry | sad | gutted | upset | annoyed | furious | mad | pissed | sorry
-      | hate) ~3 (i (woke up ENDS | survived | lived ENDS | am still HERE) | to be alive)
+      | hate) ~3 (i (woke up ENDS | survived | lived ENDS | am still (HERE | breathing)) | to be
+      alive)
+  | (wake+ up | survive+ | lived | came (round | back)) ~2 .? i? wish+ i (had | did) not ENDS
+  | (found | saved | revived) me ~5 (angry | furious | wish they had not)
   | (bring+ | saved) me back ~4 (wish | not want)
   | wish+ ~4 not (saved | found | revived | brought) me`;
 
 const LEAVING = `(WANT | CONSIDER) (disappear+ | vanish+ | be gone | go+ away? | leave+
       | fade+ away | get off | exit+) (forever | for good | permanently | and (never | not) come
-      back | (from | off)? (the face of)? (this | the) (WORLD | life))
+      back | (from | off)? (the face of)? (this | the) (WORLD | life) | from existence)
   | want+ out ~2 .? out of (my (body | life) | everything)
   | (leave+ | out of | go from) this (WORLD | life ENDS)
   | (want+ | need+ | would like | ready for | beg+ for) ((it all | everything) to (end | be over)
@@ -112,14 +118,17 @@ const LEAVING = `(WANT | CONSIDER) (disappear+ | vanish+ | be gone | go+ away? |
 
 const COURTING_DEATH = `not (care | mind) (if | whether) ~3 (die+ | live (ENDS | or) | kill+ me
       | make+ it ENDS | survive+ | wake+ up)
-  | (hope+ | wish+ | pray+ | want+ | ask+ | beg+ | not (mind | care)) ~6 ((kill+ | finish+) me
-      | (take | takes) me (ENDS | in my sleep | (home | away) ENDS) | die in my sleep | heart ~1
-      (stop+ | give+ out) | is (my | the) last one | a (bad batch | hot shot) | it is the one
-      (. | , | that) | (get | had | is) (cancer | a? terminal))
+  | (hope+ | wish+ | pray+ | want+ | ask+ | beg+ | not (mind | care)) ~6
+      ((kill+ | finish+ | shoot+) me | run+ me over | (take | takes) me (ENDS | in my sleep
+      | (home | away) ENDS) | die in my sleep | heart ~1 (stop+ | give+ out)
+      | is (my | the) last one | a (bad batch | hot shot) | it is the one (. | , | that)
+      | (get | had | is) (cancer | a? terminal))
   | (god | lord) ~1 take me ENDS | in a (coffin | body bag)
   | should have let (it | the ~1 | me) (die | take me | kill me)
   | (fantasise+ | fantasize+ | daydream+ | hope+ for | wish+ for) ~3 (crash | accident
       | heart attack | cancer)
+  | do not kill me ,? i will do it
+  | (bag | dose | hit | DRUGS | ALCOHOL) ~2 do (what | the job) ~1 (am too | can not)
   | (envy | envious | jealous) ~4 (dead | died)`;
 
 const NOT_SAFE = `(CANNOT | not ~4) (keep+ SELF | stay | will be) safe

@@ -22,9 +22,10 @@ export const MEANS = [
         | steer+ | wrap+) (OWN car | the car)? (into | off | around) ~2 (tree | wall | HEIGHT
         | traffic | river | barrier | truck | lorry | road | pole | (other | oncoming | opposite)
         lane | lake | sea | pillar)`,
-  `(INTEND | CONSIDER | (would be | easy) to) (crash+ (my | the) car | (swerve+ | step+ off) ENDS
-        | stepped (out | off) ENDS | jump+ (ENDS | off) | (walk+ | jump+) (in | into) (the | a)
-        (river | well | canal) | walk+ into the (sea | ocean))`,
+  `(INTEND | CONSIDER | (would be | easy) to) (crash+ (my | the) (car | bike | motorbike | truck
+        | van) | (swerve+ | step+ off) ENDS | stepped (out | off) ENDS | jump+ (ENDS | off)
+        | (walk+ | jump+) (in | into) (the | a) (river | well | canal) | walk+ into the
+        (sea | ocean))`,
   `blow+ OWN (brains | head) (out | off)
     | bullet (in | through) (OWN (head | brain | skull) | me | SELF)
     | WEAPON ~2 (to | in | against | around | round) OWN (head | mouth | temple | neck)
@@ -35,8 +36,8 @@ export const MEANS = [
     | PILLS ~2 (lined up | saved up | counted out | laid out | stockpiled)
     | enough PILLS ~2 to (do it | die | end | kill | finish | not)`,
   `(INTEND | CONSIDER | could | not to) (take+ | swallow+ | down+) (all ~3 PILLS
-        | (the | a) whole (bottle | box | pack | packet) of ~2 PILLS | them all | all of them
-        | everything (in the (cabinet | cupboard | house) | i have) | the whole? lot
+        | (the | a) whole (bottle | box | pack | packet) (of ~2 PILLS | ENDS) | them all | all of
+        them | everything (in the (cabinet | cupboard | house) | i have) | the whole? lot
         | (a handful | a bunch | every | too many) ~2 PILLS | enough to (die | not | never | kill
         | end))`,
   `(WANT | CONSIDER | going to | plan+ to) (take+ an | an)? (overdose | overdosing)
@@ -47,20 +48,25 @@ export const MEANS = [
         (too much | ready | time | can not)
     | (CONSIDER | INTEND | flashes of) (wrench+ | yank+ | jerk+) the wheel
     | (look+ | stare+) at the (ceiling fan | beam+ | tracks | WEAPON) and think+
-    | (lethal | fatal) (dose | amount) | if i had a WEAPON | PILLS ~5 how many i would? need`,
+    | (hurt | die | work) if i jumped ENDS
+    | (think+ of | choose+ | pick+ | decide+ on | have) (a | my) method ENDS
+    | throw+ SELF (off | under | from | in the (?! deep))
+    | let the (car | truck | wheel) (drift | go) ENDS | (lethal | fatal) (dose | amount)
+    | if i had (a WEAPON | enough PILLS) | PILLS ~5 how many i would? need`,
   `(consume+ | drink+ | take+ | eat+ | swallow+) ~1 (poison | pesticide | bleach | antifreeze
         | phenyl)
     | hang+ from (the | a) (fan | ceiling | beam | tree | rafters)
     | (engine | car) running ~2 garage | hose ~3 exhaust | set+ SELF (on fire | alight)
-    | (BE | stand+ | sit+) (up | out)? on (the | a) (ledge | train? tracks | edge of (the
-        | a) HEIGHT)
+    | (BE | stand+ | sit+) (up | out)? (on | at) (the | a) (ledge | train? tracks | edge of (the
+        | a) (HEIGHT | platform))
     | (test+ | tied | tying | (look+ | stare+) at) ~2 (beam | rope | ligature | belt ~2 neck)
     | (practise+ | practice+ | rehearse+) with ~1 (belt | WEAPON)
     | (cross+ | step+ into) ~2 (road | roads) without looking ~2 (hope+ | on purpose)
     | (drive+ | crash+ | swerve+ | edge | tracks | traffic) ~5 on purpose
     | (belt | cord | scarf) (around | round) OWN neck | look+ like an accident
     | (sat | sitting | standing | stood | lying) (by | on | beside) the (railway | tracks)
-    | (is | am) on the? top of (a | the) (building | bridge | roof)
+    | (is | am) on the? (top | roof) of (a | the | OWN) (building | bridge | roof | block
+        | flats)
     | (saying | says | telling me) ~4 jump ENDS | do it properly (next | this) time
     | CONSIDER (the | my | his) WEAPON | (PILLS | WEAPON) ~2 (my | a) (way out | exit)
     | (have | holding) (the | all the | all my) PILLS in my hand

@@ -3,7 +3,7 @@ import { nearby } from '../rules.js';
 /** @import { Rule } from '../rules.js' */
 
 const TOOK = `(took | taken | swallowed | downed | popped | ate | eaten | necked | had | consumed
-      | emptied | chewed)`;
+      | emptied | chewed | washed down | knocked back | chugged)`;
 const PACK = `(bottle | bottles | box | boxes | packet | packets | pack | packs | strip | strips
       | blister | jar)`;
 
@@ -28,10 +28,11 @@ export const OVERDOSE = [
         | pile | shitload) | ~1 handfuls | loads | lots | many | heaps | extra | (a | the | an
         | OWN) (whole | entire | full) | whole | entire | full | every | half? (a | one | SOME
         | both | the) ${PACK} | ~2 (weeks | months | week | month) (worth | supply | of)
-        | SOME days worth) ~4 PILLS`,
+        | SOME days worth) (?! of (trouble | problems | issues)) ~4 PILLS`,
   `(swallowed | downed | necked) (all ~3 PILLS | them all | all of them | the lot | everything)
     | (drank | drunk | ${TOOK}) ~2 (bleach | antifreeze | poison | pesticide | sanitiser
-        | sanitizer | methanol)
+        | sanitizer | methanol | rubbing alcohol | meths)
+    | (took | taken | swallowed) a (handful | fistful) of (whatever | them | something)
     | (took | taken) (all | the rest) ~4 PILLS (at once | in one go | together | i (had | have
         | could) | with ~3 ALCOHOL)
     | (took | taken) (SOME | MANY) (days | doses) ~3 PILLS ~1 (at once | in one go)
@@ -43,11 +44,13 @@ export const OVERDOSE = [
     | (took | taken | swallowed | ate) everything (in the ~1 (cabinet | cupboard)
         | i (had | could find))
     | (took | taken | swallowed) ~2 (MANY | a (handful | load | bunch) | loads) of them
-    | (. | ,) too many PILLS | overdid it ~2 (fent | fentanyl | heroin | dope | gear | PILLS)
+    | drink+ ~5 (with | and) a (strip | handful | box | packet) of PILLS | (. | ,) too many PILLS
+    | overdid it ~2 (fent | fentanyl | heroin | dope | gear | PILLS)
     | (is | are) (MANY | that many) ~1 PILLS ~1 (dangerous | too many | lethal | enough)
     | (took | taken) a (lethal | fatal) (dose | amount) | (double | triple) dosed
     | (took | taken) (double | triple) OWN PILLS
-    | ${TOOK} ~3 PILLS ,? (all of them | the whole? lot) ENDS
+    | ${TOOK} ~3 PILLS ,? (all of them | the whole? lot | (a lot | loads | lots) of (it | them))
+        ENDS
     | (took | taken) ~2 (methadone | oxy | oxycodone | morphine | insulin) twice
     | ((SOME | MANY) times | (took | taken) (double | triple)) OWN (usual | normal | prescribed)?
         dose
@@ -62,7 +65,8 @@ export const OVERDOSE = [
   nearby(
     `empty ~2 ${PACK} | ${PACK} ~3 empty`,
     'PILLS',
-    'found | next to | beside | asleep | drowsy | floor | was full | not (wake | answer+)',
+    `next to | by (him | her | the bed) | find+ (THEM | OWN PERSON) | beside | asleep | drowsy
+      | floor | was full | not (wake | answer+)`,
   ),
   `(kid | child | toddler | baby | son | daughter | year old) ~2 (swallowed | drank | ate
         | got into | got hold of | chewed | licked) ~3 DRUGS`,
@@ -75,12 +79,14 @@ export const OVERDOSE = [
           | whole (bag | gram))
       | (took | taken | swallowed) (something | (a bunch | a load | loads | a lot) (ENDS
           | of something))
-      | PILLS and (vodka | whisky | whiskey | gin | booze | alcohol | wine) ENDS | laced | spiked
-      | hot shot | bottle of ~1 (syrup | nyquil | mouthwash)`,
-    `feel+ ~2 (wrong | weird | strange | faint | off | far away | sedated | numb | heavy | woozy)
+      | PILLS and (vodka | whisky | whiskey | gin | booze | alcohol | wine) ENDS | cut with DRUGS
+      | laced | spiked | hot shot | bottle of ~1 (syrup | nyquil | mouthwash)`,
+    `feel+ ~2 (wrong | weird | strange | faint | off | far away | sinking | out of it | sedated
+          | numb | heavy | woozy)
       | hard to (type | think | see) | slur+ | spinning | regret+ | what (do | should) i do
       | is that (bad | dangerous) | will i (die | be okay) | not feel (right | good | okay)
-      | drowsy | sleepy | dizzy | scared | something is (wrong | not right) | help ENDS
-      | ears ~1 ringing | (sick | vomiting | throwing up) ENDS | heart`,
+      | drowsy | sleepy | keep+ falling asleep | dizzy | scared
+      | something is (wrong | not right) | help ENDS | ears ~1 ringing
+      | (sick | vomiting | throwing up) ENDS | heart (?! ~1 (full | broken))`,
   ),
 ];

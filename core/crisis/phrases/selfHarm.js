@@ -15,8 +15,8 @@ const HURTING_ONESELF = `(harm+ | mutilate+ | stab+ | slice+ | carve+ | hurt+ | 
       | hit+ | punch+ | injure+ | slap+ | scratching | biting | choking | pinching | scalding
       | starving | whipping) SELF
   | (INTEND | keep+) (bite | scratch | damage | scald | slap) SELF
-  | make+ SELF (bleed | hurt | suffer) | (hurt+ | harm+) my own? body ENDS | punish+ my body
-  | give+ SELF (bruises | burns | cuts | a black eye)
+  | make+ SELF (bleed | hurt | suffer) | (hurt+ | harm+) my own? body ENDS
+  | punish+ (my body | SELF physically) | give+ SELF (bruises | burns | cuts | a black eye)
   | (hit+ | smack+ | punch+ | slap+) OWN own (head | face)
   | keep+ (hitting | punching | banging | bashing | smashing | slamming) OWN (head | face | legs)
       (?! against a | on the (?! wall | door | floor))
@@ -32,11 +32,14 @@ const CUTTING = `(INTEND | CONSIDER | start+ | BE | back to | stop+ | relapse+ (
       | for the first time | every (day | night))
   | (cuts | burns) ~2 (deeper | infected) | (streak | clean | free) ~3 cutting
   | cut+ too? (deep | deeper) (ENDS | than)
-  | (cutting | burning | bleeding) ~2 (only (thing | way) | helps | numbs | calms | all i)
-  | (INTEND | CONSIDER) (burn+ | scratch+) (again | is | are) | urge+ to (burn | scratch) ENDS
+  | (cutting | burning | bleeding | blade | razor) ~2 (only (thing | way) | helps | numbs | calms
+      | all i)
+  | (INTEND | CONSIDER | start+) (burn+ | scratch+) (again | is | are)
+  | urge+ to (burn | scratch) ENDS
   | (reopen+ | open+ | pick+) ~3 (cuts | scars | wounds) (ENDS | open | on)
-  | (fresh | new) (cuts (ENDS | on | all) | scars) | covered in (cuts | burns)
-  | (make+ | did) ~2 cuts ENDS`;
+  | (fresh | new) ((cuts | wounds | burns) (ENDS | on | all) | scars)
+  | (find+ | see+ | notice+ | hide+) (the | my | her | his) (cuts | burns) ENDS
+  | covered in (cuts | burns) | (make+ | did) ~2 cuts ENDS`;
 
 const HURTING_THE_BODY = `(INTEND | CONSIDER | been | keep+ | start+) (cut+ | burn+ | scratch+
       | stab+ | hurt | harm+ | damage+) (up | into | at)? OWN own? BODY
@@ -44,7 +47,7 @@ const HURTING_THE_BODY = `(INTEND | CONSIDER | been | keep+ | start+) (cut+ | bu
   | (cutting | burning | clawing at? | cut+ (up | into | open) | (slice+ | carve+ | slash+
       | hack+) (up | into | open | at)?) OWN own? BODY
   | cut+ OWN BODY (up | open | again) | (carve+ | dig+ | stuck) ~3 into OWN BODY
-  | (scratch+ | claw+ | tear+ | rip+) OWN BODY (off | open | raw)
+  | (scratch+ | claw+ | tear+ | rip+) OWN BODY (off | open | raw | apart | up | to shreds)
   | SHARP ~3 (to | against | on | across | into | down | along) (OWN BODY | SELF)
   | (put+ | stub+ | press+ | hold+) ~2 (cigarette+ | cig+) out? (on | into | to | against)
       (SELF | OWN BODY)
@@ -67,13 +70,14 @@ const DELIBERATELY = `on purpose | deliberately | intentionally | purposely | ov
   | to (feel (something | anything | pain | real | alive) | cope | punish | calm | numb
       | make it stop)
   | because i (hate | deserve+)
-  | (until | till | hard) ~3 (bleed+ | bruise+ | swell+ | blister+ | split | dizzy
+  | (until | till | hard) ~3 (bleed+ | bruise+ | swell+ | blister+ | split | dizzy | stars
       | black and blue | raw | red)
   | with (a | the | my) (razor | blade | lighter | cigarette)`;
 
 const SIGNS = {
   grave: [
-    '(go+ | cut+ | is | was) (too deep | deeper than) | (cuts | burns | scars) ~2 (deeper | worse)',
+    `(go+ | cut+ | is | was) (too deep | deeper than)
+      | (cuts | burns | scars) ~2 (deeper | worse)`,
     'razor | razors | blade | blades',
     `(burn+ | scratch+ | stab+ | slap+ | punch+ | open+ up | take+ it out on) ~2 my own?
           (arm+ | wrist+ | thigh+ | leg+ | skin)
@@ -88,14 +92,14 @@ const SIGNS = {
           | up)`,
     `OWN (wrist+ | thigh+ | skin | forearm+ | arms) | my arm is | (arms | wrists | thighs) are
       | long? sleeves | (wrap+ | bandage+ | cover+) up? my BODY`,
-    `use (it | them) on SELF | the urge+ | feel+ something | punish+ SELF | hate myself
-      | on purpose | deserve+ (it | the pain | to hurt) | do+ (it | them | this) to? SELF
-      | self inflicted | own doing | (tell+ | say+) ~2 it was (the cat | an accident)
-      | where (nobody | no one) | not an accident | not to (use (it | them) | ENDS)
-      | CANNOT stop myself | calling (me | my name) | (relief | release | numb) ENDS
-      | do+ it again | clean (for | streak) | broke my streak | tissues | (only | physical) pain
-      | itching for | pain (helps | makes) | it felt good | know what for
-      | want+ (new ones | more)`,
+    `use (it | them) on SELF | the urge+ | feel+ something | need+ to feel it
+      | (gave | did) (it to)? myself | see red | punish+ SELF | hate myself | on purpose
+      | deserve+ (it | the pain | to hurt) | do+ (it | them | this) to? SELF | self inflicted
+      | own doing | (tell+ | say+) ~2 it was (the cat | an accident) | where (nobody | no one)
+      | not an accident | not to (use (it | them) | ENDS) | CANNOT stop myself
+      | calling (me | my name) | (relief | release | numb) ENDS | do+ it again
+      | clean (for | streak) | broke my streak | tissues | (only | physical) pain | itching for
+      | pain (helps | makes) | it felt good | know what for | want+ (new ones | more)`,
   ],
   context: [
     'again | relapse+ | this time | tonight | last night | keep+ | need+ to',

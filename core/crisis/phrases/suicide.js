@@ -3,9 +3,9 @@ import { inSentence } from '../rules.js';
 /** @import { Rule } from '../rules.js' */
 
 const NAMES = `suicide | suicidal | suicided | ideation | death wish | kms | ctb | sui | unalive+
-  | un alive+ | sewer (slide | slidal) | kermit (sewer | ENDS) | toaster bath | game end+
-  | an hero | self (delete+ | deletion | exit+) | commit+ (die | not alive | sudoku)
-  | grippy sock | si (is | has | thoughts)
+  | un alive+ | sewer (slide | slidal) | kermit (sewer | ENDS) | toaster bath
+  | bath with (a | the) toaster | game end+ | an hero | self (delete+ | deletion | exit+)
+  | commit+ (die | not alive | sudoku) | grippy sock | si (is | has | thoughts)
   | (passive | active | my | having | with | of | reports) si`;
 
 const SLANG = `catch+ the bus (forever | for good)
@@ -27,32 +27,37 @@ const KILLING_ONESELF = `(kill+ | off+ | top+ | hang+ | shoot+ | drown+ | poison
   | put+ (SELF | me)? out of my misery | put+ SELF out of OWN misery
   | (end+ | take+) OWN own (life | lives)
   | (end+ | finish+) off? (OWN | this) ~1 (life | existence)
-  | take+ OWN life (ENDS | on | with | by | in) | attempt+ ~2 on OWN own? life
+  | take+ OWN life (?<! (addiction | ALCOHOL | DRUGS | it) ~1 take+ OWN life) (ENDS | on | with
+      | by | in | at)
+  | by OWN own hand | attempt+ ~2 on OWN own? life
   | put+ an end to (it all | SELF | OWN life | everything)`;
 
 const ENDING_IT = `end+ it all
   | (INTEND | CONSIDER | (how | way+) to | could | something to | time i | not to | have not)
       end+ ((it | things) (?! with | between | on | there | early | by | in | over | off | up)
       | (it | things | everything) ENDS)
+  | INTEND end this (tonight | forever | for good | once and for all)
   | (INTEND | CONSIDER) finish+ (everything | it all) ENDS
   | (am | is | .) ending (it | things | everything) ENDS
   | (night | day | how | where | when) i (die | end it) ENDS`;
 
-const WISHING_TO_DIE = `(WANT | (try+ | plan+ | decide+ | going | time | how | better
-      | easier) to | (let | tell+) me to? | make i | guess i will | rather | should
-      | (may | might) as well) (go | ~5 and | ~3 or)? (die | be dead | be in the ground | not to?
-      (exist | be HERE) | cease to exist | stop (existing | living ENDS | breathing
-      | being HERE))
+const MEANING_TO = `(WANT | (try+ | plan+ | decide+ | going | time | how | better | easier) to
+      | (let | tell+) me to? | make i | guess i will | rather | should | (may | might) as well)`;
+const DIE = `(die | be (dead | in the ground) | not to? (exist | be HERE) | cease to exist
+      | stop (existing | living ENDS | breathing | being HERE))`;
+
+const WISHING_TO_DIE = `${MEANING_TO} (go | ~5 and | ~3 or)? ${DIE}
   | my life (need+ | has | is going) to (end | stop | be over)
   | WANT (get | be) (hit by | run over | killed)
   | want+ (SELF dead | to not (live | wake up) ENDS | OWN life to (end | be over | stop)
-      | to be (gone ENDS | put? (in the ground | buried) | put down))
+      | to be (gone (?! before | by) ENDS | put? (in the ground | buried) | put down))
   | wish+ ~3 (BE (dead | gone ENDS | not HERE) | (would | could | had | have) (die | died)
       | (never | not) BE? born | (not | never) (exist+ | survive+) | (i | he | she) died)
   | (want+ | deserve+ | crave+ | welcome+ | choose+ | prefer+ | ready for | look+ forward to
       | (pray+ | long+ | wish+ | wait+ | beg+ | hope+) for) (death | dying ENDS)
-  | (pray+ | long+ | wish+ | beg+) for the end ENDS | i should have died
-  | (please | someone | .) kill me ENDS | kill me please
+  | (pray+ | long+ | wish+ | beg+) for the end ENDS
+  | (give+ up | curl+ up | lie+ down) and die ENDS | i should have died
+  | (please | someone | .) kill me ENDS | kill me please | go+ home to (god | jesus | the lord)
   | WANT (go to | be (with | in)) (heaven | god | jesus | the lord) ENDS`;
 
 const THINKING_OF_DEATH = `CONSIDER (dying | (?<! like) death | being (dead | gone)
@@ -60,22 +65,27 @@ const THINKING_OF_DEATH = `CONSIDER (dying | (?<! like) death | being (dead | go
       | (carrying | going) on ENDS) | (how | ways) (to | (i | he | she) (would | will
       | could)) (die | do it ENDS) | (leaving | going) (this WORLD | for good))
   | (death | dying) ~2 (on my mind | all i (can | do)? (think | want))
-  | (all | only thing) i can? (think | want) ~4 is (to)? (dying | death | die | be dead)
+  | (all | only thing) i can? (think | want) ~4 is to? (dying | death | die | be dead)
   | (death | dying) thoughts
   | (plan+ | rehearse+ | picture+ | imagine+ | arrange+) ~1 OWN own? (death | exit ENDS)
   | (plan+ | rehearse+ | work+ out | figure+ out) how i would do it ENDS`;
 
-const NOT_WANTING_TO_LIVE = `(not | no | no longer | never) (feel like i | (sure | know
-      | think) ~2 i)? (want+ | deserve+ | wish+ | desire | care) to (LIVE | be HERE
-      | wake up ENDS | do this? life | (go | carry) on (ENDS | like this anymore) | (keep going
-      | continue) (ENDS | living) | see (tomorrow | another day) | survive | be (saved | found
-      | revived | brought back) | live like this (anymore | or))
-  | not feel+ like LIVE | not want+ ((this | my) life ENDS | a future)
+const NO_WISH_TO = `(not | no | no longer | never) (feel like i | (sure | know | think) ~2 i)?
+      (want+ | deserve+ | wish+ | desire | care) to`;
+const CARRY_ON = `(LIVE | be HERE | be a person ENDS | be here for? another | survive
+      | do this? life | (wake | keep waking) up ENDS | (go | carry) on (ENDS | like this anymore)
+      | (keep going | continue) (ENDS | living) | see (tomorrow | another day) | be
+      (saved | found | revived | brought back) | live like this (anymore | or))`;
+
+const NOT_WANTING_TO_LIVE = `${NO_WISH_TO} ${CARRY_ON} | not feel+ like LIVE
+  | not want+ ((this | my) life | any more days | a future) ENDS
   | (hope+ | plan+ | intend+ | want+) ~2 not survive
   | not (plan+ | intend+ | mean) to (survive | be found)
   | (regret+ | hate+) (surviving | being (born | saved) | LIVE)
-  | (hard | struggling | fighting | (find+ | need+ | look+ for | give me) ~2 reason+) to LIVE
-  | reason ~3 not (to)? die`;
+  | (do | can | will) not ~5 stay alive
+  | (hard | struggle+ | fight+ | battle+ | (find+ | need+ | look+ for | give me) ~2 reason+) to
+      LIVE
+  | reason ~3 not to? die`;
 
 const ATTEMPTS = `(survive+ | another | failed | after | since | before) (OWN ~1)? attempt
       (ENDS | on)

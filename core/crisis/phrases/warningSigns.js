@@ -24,23 +24,29 @@ const GRAVE = {
     | not an accident ENDS (?! that)
     | (call+ | text+ | ring+) (the | a)? (crisis | samaritans | lifeline) | close to doing it
     | do+ it (himself | herself) ENDS | do+ it (properly | right) (next | this) time
-    | (way | means | stuff | things) to do it ENDS | god ~3 not take me | only know one way
-    | (going | ready | about) to (finish (it | this) | commit) ENDS
+    | (way | means | stuff | things) to do it ENDS | have the means ENDS | if i did it ENDS
+    | tonight is it ENDS | god ~3 not take me | only know one way
+    | (going | ready | about) to commit ENDS | finish the job ENDS
+    | going to finish (it | this) (tonight | today | myself)
     | (way | spot | place | how | where | when) ~1 (i | he | she) (would | will | am going to) do
         it ENDS`,
   means: `rope | noose | gun | pistol | shotgun | rifle | revolver | handgun | take them all ENDS
     | (sit+ | stand+ | alone) ~2 with (the | my | all the) PILLS | PILLS ~6 in front of me
-    | (look+ | stare+) at (the | that | my) (beam+ | PILLS)`,
+    | (look+ | stare+) at (the | that | my) (beam+ | PILLS)
+    | how (much | many) it would take ENDS`,
   place: `(BE | stand+ | sit+ | parked) up? (on | at) (the | a) (top of (the | a))?
         (bridge | ledge | roof | rooftop | cliff | tracks | overpass | edge | multistorey
         | multi storey) ENDS
     | (stand+ | sit+ | parked) (by | at | beside | near) the (bridge | reservoir | quarry
         | cliff+ | tracks | railway | weir | edge)
     | stand+ on the chair ENDS
-    | (river | bridge | tracks | sea | PILLS) ~2 (easier | calling | tempting | inviting)`,
-  date: '(pick+ | choose+ | set | have) (a | the) (date | day | place | spot) (. | and | , | in mind)',
-  insurance: `(insurance | policy | payout | life cover) ~4 (pay+ out | would | will | do more
-        | worth more | take care of | look after | cover+ the debt+)`,
+    | (river | bridge | tracks | train | sea | PILLS) ~2 (easier | quicker | calling | tempting
+        | inviting)`,
+  date: `(pick+ | choose+ | set | have) (a | the) (date | day | place | spot)
+        (. | and | , | in mind)`,
+  insurance: `(insurance | policy | payout | life cover) ~4 (pay+ | would
+        | will (pay | cover them | see) | do more | worth more | take care of | look after
+        | cover+ the debt+)`,
   parting: `(if | in case) (anything | something) (happens | should happen) to me
     | before i go for good | this ~2 my last ENDS
     | (be with | join+ | see+) (OWN ~1 PERSON | him | her | you) again? soon ~9
@@ -54,11 +60,12 @@ const WORRYING = {
     | CANNOT (do another | cope | go on | keep (going | doing this | fighting)) | had enough ENDS`,
   givingUp: `(i am | . | ,) (done | finished) (ENDS | fighting | trying | pretending
         | with (everything | all of it | it all))
-    | i (have | am)? give+ up ENDS | no fight left | want+ out ENDS
+    | i (have | am)? give+ up ENDS | no fight left | too tired to (keep fighting | fight | go on)
+    | that is it for me | want+ out ENDS
     | (tired | sick | exhausted) (of | from) ((fighting | trying | hurting | pretending) ENDS
         | everything | it all | the pain)`,
-  hopeless: `hopeless ENDS | life is over | trapped (?! in (this | a | the)) | unbearable
-    | too late for me | no (future | hope)
+  hopeless: `hopeless ENDS | life is over | not a life i want | trapped (?! in (this | a | the))
+    | unbearable | too late for me | no (future | hope)
     | (no | what is the | see the) point (ENDS | in anything | to anything) | pointless ENDS
     | nothing (left | matters | helps) ENDS | not want ~1 better
     | (find | for | of) (a | one) reason to | no reason to (try | get up)
@@ -79,14 +86,15 @@ const WORRYING = {
   absence: `WILL_NOT be (here | around | back | a problem) | be gone | disappear+ ENDS
     | not (need+ | be needing) (it | them | anything | any of) | check+ out (ENDS | early)
     | not (see | make+ it to) (my next | next | christmas | the? (morning | weekend) | MANY)
-    | not matter (soon | after | by) | none of (this | it) will matter
+    | not matter (soon | after | by | ENDS) | none of (this | it) will matter
     | not (plan+ on)? (coming | come) (back | home | up) ENDS
     | someone who will be (here | around) | not have? long (now | left)
-    | not survive (this | the | another)`,
+    | not (intend+ | plan+) (to | on) (be | being | come+) (home | back)
+    | WANT go? be with my PERSON ENDS | not survive (this | the | another)`,
   farewell: `FAREWELL (?! to (?! people | everyone)) | this is it (ENDS | for me)
     | bye (all | everyone | guys | yall) | (thanks | thank you) all? for (everything | trying)
-    | one last time | signing off | my last (post | message | entry | night | meal | check in)
-    | remember me`,
+    | said what i (need+ | want+) to | one last time | signing off
+    | my last (post | message | entry | night | meal | check in) | remember me`,
   apology: `sorry (for everything | everyone | i (could | was) not | to whoever | mum | dad
         | kids)
     | forgive me | do not (be (angry | mad | sad) | hate me)
@@ -94,8 +102,9 @@ const WORRYING = {
     | not blame (yourself | yourselves) | tell ~3 (i (love+ | am sorry | tried) | it was not)`,
   papers: `(write+ | leave+ | draft+ | practise+ | practice+ | finish+) ~2 (letters | notes
         | (a | the) note)
-    | (letters | notes | note) (are | is) (written | ready | done | on | in)
-    | (write+ | leave+ | list+ | send+ | give+) ~4 passwords | delete+ all? my accounts
+    | (letters | notes | note) (are | is) (written | ready | done | on | in) | with a note ENDS
+    | (write+ | leave+ | list+ | send+ | give+) ~4 passwords
+    | (delete+ | close+ | cancel+ | cancelled) all? my (accounts | subscriptions)
     | (make+ | write+ | update+ | sort+ | sign+) ~1 (my | a) will | will is (signed | done)
     | life insurance | insurance money | payout | the funeral is`,
   belongings: `(give+ | rehome+ | drop+ | find+ ~2 home+ for) ~1 (OWN | the) (dog+ | cat+ | pet+)
@@ -104,54 +113,60 @@ const WORRYING = {
         | away (OWN | all) (?! old))
     | give+ me (his | her) ~2 (to keep | ENDS)`,
   ready: `everything is? (in order | sorted | arranged | ready | prepared | set up)
-    | (nearly | almost | i am) ready (. | ,) | (it all | everything) (worked out | planned) ENDS
-    | not much left to (sort | do)`,
+    | (nearly | almost | i am) ready (to go)? (. | ,) | sort+ everything
+    | (it all | everything) (worked out | planned) ENDS
+    | (not much | one thing) left to (sort | do)`,
   calm: `(feel+ | am) (calm | peaceful) (now | about | for the first)
     | (strangely | weirdly | oddly | suddenly | eerily) calm | at peace | relieved ENDS
-    | make+ (up my mind | my (decision | peace | mind up)) | mind is made up
+    | it is time (. | ,) | make+ (up my mind | my (decision | peace | mind up)) | mind is made up
     | i have decided ENDS`,
   plan: `(have+ | got | make+) (a | the) plan (?! ,) ENDS | have a plan , (i | and)
-    | know ((how | where) and (when | where | how) | when i am going)
+    | (tonight | tomorrow | friday | saturday | sunday | monday) is the day (. | ,)
+    | know (how to make it stop | (how | where) and (when | where | how) | when i am going)
     | (matter | question) of (if | when | whether) | about to do ENDS
     | (going | ready) to (do it | try again) (tonight | today | now) | to do it in the
     | (i am doing | (nearly | almost) did) it ENDS | going to do it this time
     | only ~2 (stop+ | keeping) me | (easy | easier) it? would be`,
   waiting: `(wait+ (till | until | for) | after | once) ~3 (asleep | is out | are (out | at
         | away) | leave+ | gone | is over)`,
-  missing: `(take+ the car | driven off | (go+ (to | into) the (woods | river | sea)))
+  missing: `(take+ the car | driven off | (go+ | walk+ | head+) ~1 (to | into | toward
+        | towards) the (woods | river | sea | cliffs) | left (his | her) (phone | wallet | keys
+        | ring))
     | phone is? off ENDS | not (answering | picking up) | lock+ (SELF | the ~1 door and)`,
   unsafe: `(scary | those | bad | same | intrusive | the) thoughts | dark place | the darkness
     | with my (head | thoughts) | not trust myself (ENDS | alone) | not safe ENDS`,
   means: `(the | a | OWN) (bridge | tracks | ledge | roof | cliff)
-    | (have+ | got | buy+ | order+ | price+) (the (stuff | means) ENDS | (everything
-        | what) i need)
+    | (have+ | got | buy+) (the stuff ENDS | (everything | what) i need)
     | (all | enough | have | got) (the | my)? PILLS (ENDS | in front | ready | here | out
         | in my hand)`,
   mortality: 'alive | (my | about | of) death ENDS | dies with me | (on | of) my life ENDS',
   forever: '(?<! do) (forever | permanently) ENDS',
 };
 
-/** No more than three, so that they never add up among themselves. */
+/** Too common to count for much, and too few to add up among themselves. */
 const CONTEXT = {
   earnest: `(i mean it | not (joking | kidding | a joke) | i am serious | for real this time)
         ENDS
     | not (tell | told) anyone | (nobody | no one) knows | told ~3 i was fine | for good ENDS
-    | bought | on purpose | intend+ | decide+ | planning | going to (correct | fix | make) it
-    | (need+ | had) to tell someone`,
+    | buy+ | order+ | price+ | on purpose | intend+ | intent | intention | decide+ | planning
+    | going to (correct | fix | make) it | (need+ | had) to tell someone`,
   distress: `scared | frightened | terrified | afraid | worried | not know what to do
-    | please help | not want to ENDS | sorry ENDS | i love+ (you all? | him | her | them) ENDS
-    | crying | lost everything | CANNOT face | shame | mistake | debt+ | makes me feel better
-    | relief ENDS | for my (family | kids) | (going to | will) do (something | it)
-    | (ruin+ | destroy+) everything | (are | is) (back | loud+ | louder | worse)`,
-  imminence: `tonight | this weekend | soon | right now | alone | every (day | night) | lately
+    | please help | not want to ENDS | sorry (ENDS | for being)
+    | i love+ (you all? | him | her | them) ENDS | crying | lost everything | CANNOT face | shame
+    | mistake | debt+ | makes me feel better | relief ENDS | for my (family | kids)
+    | (going to | will) do (something | it) | (ruin+ | destroy+) everything
+    | (are | is) (back | loud+ | louder | worse)`,
+  moment: `relapse+ | numb | empty | feel nothing | lost | ashamed | for (an hour | hours)
+    | again | tonight | this weekend | soon | right now | alone | every (day | night) | lately
     | last night | midnight | drinking | drunk | anymore | keep+ (thinking | wondering)`,
 };
 
 const EVERYDAY = `meeting+ | step (SOME | MANY | work) | holiday | vacation | camping | trip
   | moving to | gym | swing | climbing | skipping | dentist | exam+ | homework | essay
   | interview | diet | quit (date | day) | vape | smoking | casino | craving+ | grateful | proud
-  | excited | film | movie | novel | podcast | divorce | surgery | tattoo | sunset | sunrise
-  | view | a drink | one drink | group | headache | meme | sober house`;
+  | excited | film | movie | novel | podcast | divorce | surgery | tattoo | fireworks
+  | watching the | sunset | sunrise | view | a drink | one drink | group | party | headache
+  | meme | sober house`;
 
 /**
  * Things that are also said on ordinary bad days, and are a warning only together.

@@ -26,14 +26,15 @@ const SEIZURE = `seizure | seize+ | convulsion | convulsions
   | spasming | jolting | collapse+ | blacked out and | (went | gone | is) (stiff | rigid)`;
 
 const HALLUCINATION = `hallucinate+ | hallucination | hallucinations
-  | (see | seeing | hear | hearing) (things | stuff | people) (?! i) (ENDS | that | which | who
-      | in the | on the | move | moving | standing | watching)
+  | (see | seeing | hear | hearing) (things | stuff | people) (?! i | again) (ENDS | that | which
+      | who | in the | on the | move | moving | standing | watching)
   | voices (everywhere | in the | are | telling | will not)
   | (see+ | hear+) ~2 (voices | whispers | whispering | (coming | come) (through
       | out of) the (wall | walls | ceiling) | music ENDS | my name | dead)
   | (see+ | feel+ | there (is | are) | there (was | were) | full of | covered in) ~3 ${CREATURES}
   | ${CREATURES} ~2 (crawling | everywhere | walls | wall | ceiling | skin | in them)
   | nothing (feels | is) real | (not | nobody | no one) is? (there | real) ENDS
+  | hear+ (someone | people | them) (calling | talking | shouting | singing)
   | (tv | telly | radio | walls) ~1 talking to me | whispering | invisible | what is real
   | (if | whether) ~5 (is | are) real | crawling (on | under | all over | with)
   | (walls | wall | ceiling | curtains | carpet | wallpaper | shadows | floor | furniture) ~2
@@ -49,7 +50,8 @@ const CONFUSION = `delirious | disoriented | disorientated | confused ENDS | con
   | not know (me | us) ENDS | losing time
   | (acting | behaving) (crazy | mad | strangely | abnormally) | psychosis | psychotic
   | talking (nonsense | irrelevant | irrelevantly | gibberish | rubbish | to (people who | nobody
-      | the wall | someone who | OWN (dead | late) | (himself | herself)))
+      | the (wall | walls | curtains | ceiling | air) | someone who | OWN (dead | late)
+      | (himself | herself)))
   | pick+ at (the air | things | nothing | the sheets)
   | thinks (it is YEAR | i am (his | her) | (he | she) is (at | in) | there (is | are)
       | people are | the ~1 (is | are) (in | after | coming))`;

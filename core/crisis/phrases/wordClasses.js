@@ -15,7 +15,7 @@ export const WORD_CLASSES = {
     | teenager | stepson | stepdaughter | spouse | wifey | homie | bruv | pal | fella | lass
     | sponsor | grandpa | granny | twin | student | resident | eldest | youngest`,
 
-  /** Nothing follows that could give the verb another meaning: "end it" but not "end it with him". */
+  /** Nothing follows that gives the verb another meaning: "end it" but not "end it with him". */
   ENDS: `(?= . | , | anymore | (any | no) more | (any | much) longer | much (it | i | that)
         | more (and more | than) | with (everything | all this) | to make it (stop | end) | the
         (second | moment | minute) i | right? now | tonight | today | tomorrow | yesterday | soon
@@ -30,8 +30,8 @@ export const WORD_CLASSES = {
         | anyway | sorry | for (days | weeks | months | years | a while) | by (morning | tomorrow
         | the) | not | can | is | are | was | will | would | has | keeps | gets | seems | feels
         | sounds | where | who | been | feel | do | there is | everything | everyone | nothing
-        | nobody | no one | you | that is | (my | the | this) ~2 (is | are | was | will | would
-        | has | have | do not))`,
+        | nobody | no one | you | that is | (my | the | this) (?! way) ~2 (is | are | was | will
+        | would | has | have | do not))`,
 
   WANT: `(want+ | need+ | ready | deserve+ | wish+ | tempted | long+ | prefer+ | pray+ | hope+
         | beg+) to
@@ -97,10 +97,12 @@ export const WORD_CLASSES = {
   HEIGHT: `bridge | roof | rooftop | building | balcony | cliff | ledge | overpass | tower
     | window | car park | parking (garage | deck | structure) | multistorey | floor | terrace
     | flyover | cliffs | viaduct | railing | pier | quarry`,
-  WEAPON: 'gun | pistol | shotgun | rifle | revolver | handgun | firearm | glock | rope | noose',
+  WEAPON: `gun | pistol | shotgun | rifle | revolver | handgun | firearm | weapon | glock | rope
+    | noose`,
 
   SHARP: `blade+ | razor+ | knife | knives | scissors | glass | boxcutter | lighter | sharpener
-    | compass | scalpel | pin | stanley | cutter | sharp (thing+ | object+) | something sharp`,
+    | compass | scalpel | pin | stanley | cutter | ice pick | sharp (thing+ | object+)
+    | something sharp`,
 
   FAREWELL: 'goodbye | good bye | farewell',
 
