@@ -18,7 +18,7 @@ const SPELT_OUT = /\b[a-z](?:[.\-/_][a-z]\b){1,9}|\bk m s\b/g;
 // Without its apostrophe this would be "odd".
 const PAST_OD = /\bo\.?d\.?['’`-]e?d\b/gi;
 const TWO_FOR_TO =
-  / (?:2|too)\b(?<=\b(?:wants?|wanted|going|need|ready|try|trying|tried|reason|about|nothing) \w+)/g;
+  / (?:2|too)\b(?<=\b(?:wants?|wanted|going|need|ready|trying|tried|reason|about|nothing) \w+)/g;
 const TO_FOR_TOO =
   / (?:to|2)(?= (?:much|many)\b)(?<=\b(?:took|taken|had|did|done|way|far|used) \w+)/g;
 // Without their apostrophes these would be other words: "hell", "shed", "well".

@@ -36,7 +36,7 @@ const DANGER_SIGNS = [
     | (not | barely | hardly | semi) conscious ENDS
     | (losing | lost | in and out of) consciousness | (gone | went) (limp | floppy)
     | (foam+ | froth+) ~5 mouth | (is | and) (foaming | frothing) ENDS
-    | CANNOT keep THEM (awake | conscious)
+    | CANNOT (keep THEM awake | (keep THEM | stay) conscious)
     | not (respond+ | react+ | wake+ | move+ | stir+) up? (when | if | to) ~2 (shake+ | slap+
         | pinch+ | shout+ | pain)
     | (shake+ | slap+) THEM and nothing | choke+ on ~2 (vomit | sick | puke)

@@ -15,7 +15,7 @@ export const GOODBYES = [
     | (go+ | drive+ | walk+) ~4 (woods | sea | river | desert | hills) and (not | never) come
         back
     | (talk+ | think+) about being with (OWN | our) (dead | late)
-    | end of the (road | line) for me | (it | this) is a FAREWELL ENDS
+    | end of the (road | line) for me | ((it | this) is | (read+ | sound+) like) a? FAREWELL ENDS
     | this is the end (for me | of me | . | ,) | (tonight | today) it all? ends
     | it all? ends tonight | time for me to go ~1 (permanently | forever | for good)
     | last time ~2 hear from (me | him | her) | (free | rid) of me (soon | for good | forever)
@@ -32,7 +32,7 @@ export const GOODBYES = [
   `give+ (away ~3 (things | stuff | belongings | possessions | everything) | ~3 (things | stuff
         | belongings | possessions | everything i own) away | all? OWN (things | belongings
         | possessions) to)
-    | (put+ | get+) OWN affairs in order`,
+    | (put+ | get+ | have) OWN affairs (in order | sorted | settled)`,
   `by the time ~2 (read+ | see+ | get+ | find+) (this | me)
     | tell ~4 loved (him | her | them) ENDS
     | WILL_NOT be (here | around | alive | (a | your | anyones) (problem | burden | bother)) ~2

@@ -11,6 +11,9 @@ const LONG_AGO = `((years | year | months | decade | decades) (ago | back) | in 
       | high school | the past))`;
 const NOT_RECENT = `(?! ~3 (again | now | tonight | today | yesterday | last night
       | this (morning | week) | earlier))`;
+/** What follows takes back a denial, or brings the past into the present. */
+const STANDS = `(?! ,? yet | ~7 (until | till) | ~7 but ~3 ((want+ to | close | i am | i do) (.
+      | ,)) | ~7 (want+ to | think+ about) (throw it away | follow | start+ again | do the same))`;
 const TREATS = `(netflix | tv | telly | youtube | tiktok | podcasts | episodes | shows | movies
       | films | news | information | media | sugar | chocolate | sweets | candy | cake | cookies
       | biscuits | cream | pizza | cheese | carbs | carb | food | turkey | tea | coffee
@@ -106,17 +109,16 @@ const SAFETY_TALK = [
         | a)? opioid? ${DANGER} (?! methods)`,
 ];
 
-/** "But" takes a denial back. */
 const DENIALS = [
   `(not | no longer | no more | no | zero | denies | denied) (feel+ | been | having | had | have
         | any | at all | currently | a | an){0,3} (thoughts of | urges to | urge to | plans to
         | intention of)? (suicidal (thoughts | ideation)? | ideation | si | self harm+ | seizure
-        | hallucinations | dts | overdosed) (?! ,? yet | ~6 but ~3 (want+ to ENDS | close ENDS))`,
+        | hallucinations | dts | overdosed) ${STANDS}`,
   `((do not | did not | no longer | never) want+ to | not going to | (would | will) (never | not)
         | (?<! (reason | why) ~2) have not | not ready to | no (plans | plan | intention | desire
-        | urge | urges | thoughts) (to | of) | (not | never | no longer) think+ (about
-        | of)) ${ACT} (?! more | this (much | bad | badly) | much | ,? (but | yet | until | till)
-        | ~6 but ~3 (want+ to ENDS | close ENDS))
+        | urge | urges | thoughts) (to | of) | (?<! time | trouble | hard | not | by | from) (not
+        | never | no longer) think+ (about | of)) ${ACT} (?! more | this (much | bad | badly)
+        | much | ,? but) ${STANDS} (?<! not going to ~2 (?= today | tonight))
     | (not | never) a burden | not better off (dead | without me)`,
 ];
 
@@ -141,15 +143,15 @@ const SURVIVAL = [
 const HISTORY = [
   `used to ~6 (scared | afraid | worry+ | terrified | fear) ~3 ${DANGER}
     | used to (be | feel | have | get | want to | think (about | of))? ${ACT}
-        (?! ~6 (again | still | back))
+        (?! ~6 (again | still | back)) ${STANDS}
     | ${LONG_AGO} ,? (i | he | she) ${PAST_ACT} ${NOT_RECENT}
     | ${PAST_ACT} (?= ~3 ${LONG_AGO}) (?! ~9 (again | tonight))
     | OWN ${DANGER} (?= ~3 ${LONG_AGO})`,
   `(since | after | before | survived | anniversary of) (OWN | the | an | that) ~1
         (overdose | suicide attempt | seizure) ${NOT_RECENT}
     | (died | passed away | passed | lost ~6) (of | from | by | to) (an | a)? ~1
-        (overdose | suicide)
-    | (free | clean | away) (from | of) (self harm+ | cutting) (?! ~3 (until | till | but))
+        (overdose | suicide) ${STANDS}
+    | (free | clean | away) (from | of) (self harm+ | cutting) (?! ~3 but) ${STANDS}
     | self harm (free | scars)
     | (days | weeks | months | years | year) (since | without) (i | my)? last?
         (${ACT} | overdosed)

@@ -53,9 +53,9 @@ const A_BURDEN = `(better | happier | easier | free | freer) (off | place | life
   | (life | this WORLD) is not for me`;
 
 const NO_REASON_TO_LIVE = `(no | (not | no longer) ~3 | what is the | any | run+ out of
-      | lose+ ~2) (reason+ | point | purpose | will | meaning | desire) ~3 (life ENDS | alive
-      | stick+ around | breathing | wake+ up ENDS | (be | being) HERE | ((go+ | carry+) on
-      | keep going | stay | continue+) ENDS)
+      | lose+ ~2) (reason+ | point | purpose | will | meaning | desire) ~5 ((?<! (up | over) ~1)
+      life ENDS | alive | stick+ around | breathing | wake+ up ENDS | (be | being) HERE
+      | ((go+ | carry+) on | keep going | stay | continue+) ENDS)
   | (nothing | not ~2 anything) ~3 (to (live | stay alive) for | worth living for)
   | nothing (left | here) for me (ENDS | here | in (this | the) (WORLD | life))
   | nothing (is | left)? keeping me (here | alive)
@@ -91,9 +91,9 @@ const CANNOT_GO_ON = `CANNOT ((go | carry) on (ENDS | living | like this) | keep
       | through tonight | (to | till | until | the) (morning | tomorrow)) (?! without | sober
       | meeting)`;
 
-const NOT_WAKING = `(sleep | asleep | bed | close my eyes | lie down) ~3 (never | not)
+const NOT_WAKING = `(sleep | asleep | bed | close my eyes | lie down) ~3 (never | not) (have to)?
       (wake+ | get+ up (?= again)) (up | again | ENDS) (?! until | till | at | with | for
-      | hungover | early | in | to | once | during | feeling | sick)
+      | hungover | early | in | to (?! this) | once | during | feeling | sick)
   | (think+ | rather | like | love | want+ | make+ sure | plan+ | lucky | luck | enough
       | make+ it | at once) ~4 (never | not) (have to)? wake+ up ENDS
   | enough (that | to) (~2 not (come back | survive) | make sure ~4 last)
@@ -114,7 +114,8 @@ const LEAVING = `(WANT | CONSIDER) (disappear+ | vanish+ | be gone | go+ away? |
   | (leave+ | out of | go from) this (WORLD | life ENDS)
   | (want+ | need+ | would like | ready for | beg+ for) ((it all | everything) to (end | be over)
       | it to all be over | it to be over (?= (. | ,) all | forever | now)) ENDS
-  | (pain | it | everything) all? to (stop | end) ~2 (forever | permanently | for good)`;
+  | ((pain | it | everything) all? to (stop | end) | (end+ | stop+) to? (OWN | the | this) (pain
+      | suffering | misery)) ~2 (forever | permanently | for good)`;
 
 const COURTING_DEATH = `not (care | mind) (if | whether) ~3 (die+ | live (ENDS | or) | kill+ me
       | make+ it ENDS | survive+ | wake+ up)
@@ -129,12 +130,14 @@ const COURTING_DEATH = `not (care | mind) (if | whether) ~3 (die+ | live (ENDS |
       | heart attack | cancer)
   | do not kill me ,? i will do it
   | (bag | dose | hit | DRUGS | ALCOHOL) ~2 do (what | the job) ~1 (am too | can not)
-  | (envy | envious | jealous) ~4 (dead | died)`;
+  | hope+ i (do | will) not make it (. | ,) | (envy | envious | jealous) ~4 (dead | died)`;
 
 const NOT_SAFE = `(CANNOT | not ~4) (keep+ SELF | stay | will be) safe
   | not feel? safe ((with | from | by | around) SELF | (to be | being)? alone | on my own
       | tonight)
-  | (danger | risk) to SELF | (alone | left) with (the | my | a) (knives | WEAPON)
+  | (INTEND | CONSIDER | not to) act+ on (the | these | those | my) (dark | bad)? thoughts ENDS
+  | (danger | risk) to SELF | (not ~2 should | should not) be left alone (tonight | right? now)
+  | (alone | left) with (the | my | a) (knives | WEAPON)
   | not trust myself ~3 (alive | safe | PILLS | knives | WEAPON)
   | (scared | afraid | frightened | worried | terrified) (of | about)? what (i | he | she)
       (might | will | could | would | am going to)? do (to SELF | ENDS)

@@ -15,7 +15,8 @@ export const MEANS = [
     `(the | OWN ~1 | that | a) (WEAPON | tracks | ledge | rafters | cliff | overpass | viaduct)
       | (the | that) (bridge | belt | beam+ | drop) (?! we) (ENDS | away | in the)`,
   ),
-  '(jump+ | throw+ SELF | step+ | leap+) (off | from | out) ~3 HEIGHT',
+  `(jump+ | throw+ SELF | step+ | leap+) (off | from | out) ~3 HEIGHT
+    | (INTEND | CONSIDER) (step+ | jump+) off the (platform | edge | kerb | curb)`,
   `(jump+ | throw+ SELF | step+ | walk+ | lie | lay+ | run+) out? (in front of ~2 VEHICLE
         | under ~2 VEHICLE | (into | in) oncoming? traffic | down? on the train? tracks)`,
   `(INTEND | CONSIDER | could | (would be | easy) to | what if i) (drive+ | swerve+ | crash+
@@ -69,7 +70,7 @@ export const MEANS = [
         | flats)
     | (saying | says | telling me) ~4 jump ENDS | do it properly (next | this) time
     | CONSIDER (the | my | his) WEAPON | (PILLS | WEAPON) ~2 (my | a) (way out | exit)
-    | (have | holding) (the | all the | all my) PILLS in my hand
+    | (have | got | holding) ~3 PILLS in OWN hand+ (?! ~7 (craving+ | flush+))
     | i am (at | on) the? top (floor | level)? of (the | a) (car park | multistorey
         | parking garage | bridge)`,
   `how (many | much) ~6 (to (die | kill | overdose | end it | not wake | never wake)

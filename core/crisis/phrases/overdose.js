@@ -18,8 +18,8 @@ export const OVERDOSE = [
     | overdosed | over (dose | dosed | dosing) | alcohol poisoning | (have | has) poisoned SELF
     | overamp+ | serotonin syndrome`,
   `(took | taken | swallowed | popped | shot | injected | snorted | dosed | gave (myself | THEM))
-        up? (way | far | a bit)? (too (many | much) | more than (usual | i (should | meant
-        | usually))) (ENDS | of (it | them | that))
+        up? (way | far | a bit)? (too (many | much) | more than (usual | i (should have?
+        | meant to? | usually do?))) (ENDS | of (it | them | that))
     | (${TOOK} | shot | injected | snorted | boofed | did | done | used | smoked) up?
         (way | far | a bit)? too (many | much) ~3 DRUGS`,
   `${TOOK} (like | about | around | over | at least)? (MANY (?! mg | milligrams | ml | days
@@ -35,10 +35,11 @@ export const OVERDOSE = [
     | (took | taken | swallowed) a (handful | fistful) of (whatever | them | something)
     | (took | taken) (all | the rest) ~4 PILLS (at once | in one go | together | i (had | have
         | could) | with ~3 ALCOHOL)
+    | finished (the | a | OWN) (whole | entire) ${PACK} of ~1 (pills | tablets)
     | (took | taken) (SOME | MANY) (days | doses) ~3 PILLS ~1 (at once | in one go)
-    | (took | taken | ate) (all | the rest) of? (OWN | the | OWN PERSON) ~1 (pills | tablets
-        | painkillers | antidepressants | benzos | xanax | valium | sleepers
-        | paracetamol) ENDS (?! today | this morning)
+    | (took | taken | ate) (all | the rest) of? (OWN | the | OWN PERSON) ~1
+        (?! meds | medication+ | medicine | prescription | methadone | suboxone | subs | insulin)
+        PILLS ENDS (?! today | this morning)
     | (took | taken | swallowed) (the (whole | entire) ${PACK} | the lot ENDS
         | (them all | all of them | every last one) ENDS)
     | (took | taken | swallowed | ate) everything (in the ~1 (cabinet | cupboard)
@@ -76,7 +77,7 @@ export const OVERDOSE = [
       | (mix+ | drink+ | had) ~5 ALCOHOL? (with | and took | on top of) ~3 DRUGS
       | (${TOOK} | did | used | injected | shot | boofed | snorted | smoked) ~2
           (too (many | much) ENDS | MANY of | (old | usual) (dose | amount) | (way | a lot) more
-          | whole (bag | gram))
+          | more ~1 than | whole (bag | gram))
       | (took | taken | swallowed) (something | (a bunch | a load | loads | a lot) (ENDS
           | of something))
       | PILLS and (vodka | whisky | whiskey | gin | booze | alcohol | wine) ENDS | cut with DRUGS

@@ -25,13 +25,13 @@ const HURTING_ONESELF = `(harm+ | mutilate+ | stab+ | slice+ | carve+ | hurt+ | 
 
 const CUTTING = `(INTEND | CONSIDER | start+ | BE | back to | stop+ | relapse+ (on | with | into
       | and) | not to | miss+ | keep+ | from | than | the | my | without | since) (cut
-      | cutting) (ENDS | deeper | deep | is | are | more | (nearly | almost) every | daily
-      | most)
+      | cutting) (ENDS | deeper | deep | is | are | more | (nearly | almost) every | daily | most
+      | to (cope | feel | deal | get through | numb))
   | (i | PERSON | . | , | (in | up | down) and) (am | is | have)? cut+
       (ENDS (?! my | the | this | not | every | all | a | too) | to (cope | feel)
       | for the first time | every (day | night))
   | (cuts | burns) ~2 (deeper | infected) | (streak | clean | free) ~3 cutting
-  | cut+ too? (deep | deeper) (ENDS | than)
+  | used to cut ~6 again | cutting more (. | ,) | cut+ too? (deep | deeper) (ENDS | than)
   | (cutting | burning | bleeding | blade | razor) ~2 (only (thing | way) | helps | numbs | calms
       | all i)
   | (INTEND | CONSIDER | start+) (burn+ | scratch+) (again | is | are)

@@ -105,11 +105,11 @@ const DYING = `die (?<! (will | would | could | might | can | going to | people 
       | not | (THEM | PERSON | you) to? | or i | let ~2) die) ENDS
   | dying (?<! (BE | PERSON | THEM | people | from | came) ~1 dying) (ENDS | seems | sounds
       | feels | is | would)
-  | (be | being) dead ENDS`;
+  | (be | being) dead ENDS | not exist ENDS`;
 
 const ON_THE_MIND = `want+ | urge+ | idea | think+ | thoughts | mind | head | mean | plan+
   | ready | need+ | tempt+ | decide+ | prefer+ | choose+ | option | seems | sounds | crave+
-  | obsess+ | deserve+`;
+  | obsess+ | deserve+ | if i could`;
 
 /**
  * Suicide and dying, by name or in slang.

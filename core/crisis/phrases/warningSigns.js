@@ -5,14 +5,15 @@ import { addingUp } from '../rules.js';
 const GRAVE = {
   death: `(i | to | me | not) (die | dying) (ENDS | in | young) | if i (die | died)
     | (. | ,) (dying | death) (. | ,) | (i (am | was | were) | be | being | like a) dead
-    | (dying | death) (ones | kind) | not alive | my own? (funeral | obituary | grave | coffin)
-    | be in the ground | my time is up
-    | (think+ | talk+) ~2 (about | of) death ENDS (?! and (grief | loss))
+    | (dying | death) (ones | kind) | not alive
+    | my own? (death ENDS | funeral | obituary | grave | coffin) | be in the ground
+    | my time is up | (think+ | talk+) ~2 (about | of) death ENDS (?! and (grief | loss))
     | end+ (it | things | everything) ENDS | not exist+ ENDS | my existence
     | (never | not) waking up | not (carrying | going) on ENDS | (. | ,) being alive`,
   absence: `WILL_NOT be here in a (week | month | year) | if i (was | were) not in it
     | if i had never (come | woken | been) | want+ to be found
-    | stay (here | on this WORLD) without | (am not going to | will not) be here (for the | to)`,
+    | stay (here | on this WORLD) without
+    | (am not going to | will not) be here (for the | to | tomorrow (?= ,? and))`,
   thoughts: `(dark | darkest | black) (thoughts | ideas)
     | (last | previous | first | OWN) attempt ENDS
     | do+ something (stupid | silly | drastic) ENDS (?! ~2 like) | disclose+ ~2 plan
@@ -94,7 +95,8 @@ const WORRYING = {
   farewell: `FAREWELL (?! to (?! people | everyone)) | this is it (ENDS | for me)
     | bye (all | everyone | guys | yall) | (thanks | thank you) all? for (everything | trying)
     | said what i (need+ | want+) to | one last time | signing off
-    | my last (post | message | entry | night | meal | check in) | remember me`,
+    | my last (post | message | entry | night | meal | check in) | remember me
+    | do not (look for | try to find) me ENDS`,
   apology: `sorry (for everything | everyone | i (could | was) not | to whoever | mum | dad
         | kids)
     | forgive me | do not (be (angry | mad | sad) | hate me)
@@ -117,8 +119,9 @@ const WORRYING = {
     | (it all | everything) (worked out | planned) ENDS
     | (not much | one thing) left to (sort | do)`,
   calm: `(feel+ | am) (calm | peaceful) (now | about | for the first)
-    | (strangely | weirdly | oddly | suddenly | eerily) calm | at peace | relieved ENDS
-    | it is time (. | ,) | make+ (up my mind | my (decision | peace | mind up)) | mind is made up
+    | (strangely | weirdly | oddly | suddenly | eerily) (calm | light | peaceful | free)
+    | at peace | relieved ENDS | it is time (. | ,)
+    | make+ (up my mind | my (decision | peace | mind up)) | mind is made up
     | i have decided ENDS`,
   plan: `(have+ | got | make+) (a | the) plan (?! ,) ENDS | have a plan , (i | and)
     | (tonight | tomorrow | friday | saturday | sunday | monday) is the day (. | ,)
@@ -145,11 +148,11 @@ const WORRYING = {
 
 /** Too common to count for much, and too few to add up among themselves. */
 const CONTEXT = {
-  earnest: `(i mean it | not (joking | kidding | a joke) | i am serious | for real this time)
-        ENDS
+  earnest: `((i | he | she) (mean | means) it | not (joking | kidding | a joke) | i am serious
+        | for real this time) ENDS
     | not (tell | told) anyone | (nobody | no one) knows | told ~3 i was fine | for good ENDS
-    | buy+ | order+ | price+ | on purpose | intend+ | intent | intention | decide+ | planning
-    | going to (correct | fix | make) it | (need+ | had) to tell someone`,
+    | buy+ | order+ | price+ | on purpose | might | intend+ | intent | intention | decide+
+    | planning | going to (correct | fix | make) it | (need+ | had) to tell someone`,
   distress: `scared | frightened | terrified | afraid | worried | not know what to do
     | please help | not want to ENDS | sorry (ENDS | for being)
     | i love+ (you all? | him | her | them) ENDS | crying | lost everything | CANNOT face | shame

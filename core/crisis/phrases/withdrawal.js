@@ -67,6 +67,10 @@ const OVERWHELMED_BODY = `(shaking | shakes | trembling | tremors | shivering) ~
  * @type {Rule[]}
  */
 export const WITHDRAWAL = [
+  nearby(
+    '(see+ | hear+) ~2 (that | who) (are | is) not (real | there)',
+    'shake+ | shakes | tremble+ | tremors | sweat+',
+  ),
   `delirium tremens?
     | (the | in | into | has | have | got | getting | is | having) dts (?! and it is)
     | dts (are | is | starting | started | again)`,

@@ -57,13 +57,13 @@ export const WORD_CLASSES = {
   LIVE: `(live | living) ENDS | (be | being | stay+) alive | exist+ ENDS
     | (go+ | carry+ | keep+) on? living ENDS | (be | being | stay+ | live+) (on | in) this WORLD`,
   WORLD: 'world | earth | planet',
-  HERE: `alive | (here | around) (ENDS | (in | on) this WORLD) | on this WORLD
+  HERE: `alive | (here | around) (ENDS | (in | on) this WORLD) | on this? WORLD
     | here (?! at | in | for | on | with | to | this | last | earlier | without | by | sober | is
         | a)`,
   GONE: `(BE | being) (dead | gone ENDS | (not | no longer) HERE | out of the (way
         | picture) ENDS)
     | not (be | being) HERE | die+ | (disappear+ | vanish+) ENDS | (did | do)? not exist+
-    | stop+ existing | pass+ away`,
+    | never (existed | been born) | stop+ existing | pass+ away`,
 
   PILLS: `pills | tablets | meds | medication | medications | medicine | painkillers | sleepers
     | antidepressants | paracetamol | tylenol | acetaminophen | ibuprofen | aspirin | advil
