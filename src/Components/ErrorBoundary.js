@@ -11,7 +11,7 @@ import { Screen } from './Screen.js';
 /**
  * Shows a way back in place of a crash, with `fallback` below it. Needs SafeAreaProvider and
  * KeyboardArea above it.
- * @extends {Component<{ children: ReactNode, fallback?: ReactNode, onReset?: () => void }>}
+ * @extends {Component<{ children: ReactNode, fallback?: ReactNode }>}
  */
 export class ErrorBoundary extends Component {
   /** @override */
@@ -21,10 +21,7 @@ export class ErrorBoundary extends Component {
     return { crashed: true };
   }
 
-  retry = () => {
-    this.props.onReset?.();
-    this.setState({ crashed: false });
-  };
+  retry = () => this.setState({ crashed: false });
 
   /** @override */
   render() {

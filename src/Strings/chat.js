@@ -19,6 +19,10 @@ export const chat = {
   room: {
     messages: 'Messages',
     empty: { title: 'No messages yet', message: 'A simple hello is plenty.' },
+    gone: {
+      title: 'This conversation is not here',
+      message: 'Go back to see the ones you can join.',
+    },
     emptyDirect: {
       title: 'Start wherever you like',
       message: 'Other members cannot see this conversation.',

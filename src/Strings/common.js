@@ -21,6 +21,12 @@ export const common = {
     if (!number) return `Try ${url.replace(/^mailto:/, '')} on another device.`;
     return `${scheme === 'tel' ? 'Call' : 'Text'} ${decodeURIComponent(number)} from any phone.`;
   },
+  leave: {
+    title: 'Leave without saving?',
+    message: 'What you have entered here will not be kept.',
+    confirm: 'Leave',
+    stay: 'Keep editing',
+  },
   crashTitle: 'Something went wrong',
   crashMessage: 'It was nothing you did. What you have saved is still here.',
   /** @param {string} label */

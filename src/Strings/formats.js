@@ -33,10 +33,8 @@ function wallFormat(options) {
 
 /** "21:00" or "9:00 PM" */
 export const formatTime = wallFormat({ hour: 'numeric', minute: '2-digit' });
-/** "Friday" */
-export const formatWeekday = wallFormat({ weekday: 'long' });
 /** "7 Dec" */
-export const formatShortDay = wallFormat({ day: 'numeric', month: 'short' });
+const formatShortDay = wallFormat({ day: 'numeric', month: 'short' });
 /** "7 Dec 2025" */
 export const formatShortDate = wallFormat({ day: 'numeric', month: 'short', year: 'numeric' });
 /** "24 November 2025" */
@@ -53,7 +51,7 @@ const yearOf = (instant, timezone) => new Date(wallTime(instant, timezone)).getU
  * "24 November", with the year when it is not this one.
  * @type {DayFormat}
  */
-export const formatDay = (instant, timezone, locale, now = Date.now()) => {
+const formatDay = (instant, timezone, locale, now = Date.now()) => {
   const thisYear = yearOf(instant, timezone) === yearOf(now, timezone);
   return (thisYear ? formatDayAndMonth : formatDate)(instant, timezone, locale);
 };

@@ -9,12 +9,6 @@ export const logs = {
   goneMessage: 'It may have been deleted on another device.',
   /** @param {string} reason */
   refused: (reason) => `Only on this device. ${reason}`,
-  leave: {
-    title: 'Leave without saving?',
-    message: 'What you have entered here will not be kept.',
-    confirm: 'Leave',
-    stay: 'Keep editing',
-  },
   saved: { craving: 'Craving saved', mood: 'Mood saved', journal: 'Entry saved' },
   deleted: { craving: 'Craving deleted', mood: 'Mood deleted', journal: 'Entry deleted' },
 };

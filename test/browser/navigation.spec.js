@@ -50,12 +50,17 @@ test('a new role opens on its own first screen, and changing back loses nothing'
   await expect(counter(page)).toHaveAccessibleName(/10 days/);
 });
 
-test('a link meant for another role opens Home', async ({ signUp, openApp }) => {
+test('a link meant for another role opens Home, and one to no room says so', async ({
+  signUp,
+  openApp,
+}) => {
   const page = await openApp(await signUp({ role: 'supporter' }));
   for (const path of ['/supporters/invite', '/settings/therapist', '/journal']) {
     await page.goto(path);
     await expect(title(page)).toHaveText('Home');
   }
+  await page.goto('/rooms/mistyped');
+  await expect(page.getByText('This conversation is not here')).toBeVisible();
 });
 
 test('a screen that crashes leaves the tabs working', async ({ signUp, openApp }) => {
@@ -66,4 +71,31 @@ test('a screen that crashes leaves the tabs working', async ({ signUp, openApp }
   await expect(button(page, 'Try again')).toBeVisible();
   await openTab(page, 'Home');
   await expect(counter(page)).toBeVisible();
+});
+
+test('Back and reload ask before they drop typed text, and saving does not', async ({
+  signUp,
+  openApp,
+}) => {
+  const page = await openApp(await signUp());
+  const forms = [
+    ['/reset', 'Anything you want to remember?', 'Reset my date', 'Home'],
+    ['/settings/counter', 'What are you staying free from?', 'Save', 'Settings'],
+    ['/settings/name', 'Display name', 'Save', 'Settings'],
+    ['/supporters/invite', /Who is/, 'Create code', 'Supporters'],
+  ];
+  for (const [path, label, save, next] of forms) {
+    await page.goto(path);
+    await page.getByLabel(label).click();
+    await page.getByLabel(label).fill('Typed words');
+    await button(page, 'Back').click();
+    await press(page, 'Keep editing');
+
+    const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+    await page.evaluate(() => location.reload());
+    await asked;
+    await expect(page.getByLabel(label)).toHaveValue('Typed words');
+    await button(page, save).click();
+    await expect(title(page)).toHaveText(next);
+  }
 });

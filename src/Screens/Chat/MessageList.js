@@ -21,7 +21,8 @@ const text = chat.room;
 
 const NoMessages = observer(
   /** @param {{ room: RoomStore }} props */
-  function NoMessages({ room: { cursor, error, summary, catchUp } }) {
+  function NoMessages({ room: { cursor, error, isGone, summary, catchUp } }) {
+    if (isGone) return <EmptyState icon={MessageCircle} {...text.gone} />;
     if (!cursor) return <Unloaded error={error} onRetry={catchUp} />;
     const words = summary?.type === 'direct' ? text.emptyDirect : text.empty;
     return <EmptyState icon={MessageCircle} {...words} />;

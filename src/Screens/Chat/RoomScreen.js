@@ -1,11 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCover } from '../../Components/Curtain.js';
 import { Screen } from '../../Components/Screen.js';
 import { Text } from '../../Components/Text.js';
 import { Toast } from '../../Components/Toast.js';
+import { useTitle } from '../../Components/useTitle.js';
 import { useStores } from '../../Stores/context.js';
 import { chat as text } from '../../Strings/chat.js';
 import { space } from '../../Theme/index.js';
@@ -22,7 +23,7 @@ const NOTICE_SHOWN = 5000;
 
 export const RoomScreen = observer(
   /** @param {ScreenProps<{ roomId: string }>} props */
-  function RoomScreen({ navigation, route }) {
+  function RoomScreen({ route }) {
     const { chat, userId } = useStores();
     const room = chat.room(route.params.roomId);
     const { summary } = room;
@@ -30,8 +31,7 @@ export const RoomScreen = observer(
     const [chosen, setChosen] = useState(/** @type {Message | null} */ (null));
     const [notice, setNotice] = useState('');
 
-    const title = summary ? roomTitle(summary) : text.title;
-    useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+    useTitle(summary ? roomTitle(summary) : text.title);
     // Behind the app lock nobody is reading.
     const covered = useCover() !== null;
     useFocusEffect(useCallback(() => (covered ? undefined : room.open()), [covered, room]));

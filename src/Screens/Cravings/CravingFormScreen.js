@@ -1,8 +1,8 @@
 import { toIso, toMillis } from '#core/time.js';
+import { useTitle } from '../../Components/useTitle.js';
 import { useStores } from '../../Stores/context.js';
 import { cravings as text } from '../../Strings/cravings.js';
 import { Opened } from '../Logs/Opened.js';
-import { useTitle } from '../Logs/useTitle.js';
 import { CravingForm } from './CravingForm.js';
 
 /**

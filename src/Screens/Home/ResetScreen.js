@@ -7,6 +7,7 @@ import { ValidationError } from '#core/validation.js';
 import { Banner } from '../../Components/Banner.js';
 import { Button } from '../../Components/Button.js';
 import { DateTimeField } from '../../Components/DateTimeField.js';
+import { LeaveGuard } from '../../Components/LeaveGuard.js';
 import { Screen } from '../../Components/Screen.js';
 import { SwitchField } from '../../Components/SwitchField.js';
 import { TextField } from '../../Components/TextField.js';
@@ -76,6 +77,7 @@ export const ResetScreen = observer(function ResetScreen() {
         kind="quiet"
         onPress={() => navigation.replace('CorrectDate')}
       />
+      <LeaveGuard unsaved={form.values.note !== ''} />
     </Screen>
   );
 });

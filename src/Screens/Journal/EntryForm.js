@@ -4,19 +4,19 @@ import { useState } from 'react';
 import { LIMITS } from '#core/records/types.js';
 import { Banner } from '../../Components/Banner.js';
 import { ConfirmDialog } from '../../Components/ConfirmDialog.js';
+import { LeaveGuard } from '../../Components/LeaveGuard.js';
 import { Screen } from '../../Components/Screen.js';
 import { SwitchField } from '../../Components/SwitchField.js';
 import { TextField } from '../../Components/TextField.js';
 import { useForm } from '../../Components/useForm.js';
+import { useTitle } from '../../Components/useTitle.js';
 import { useStores } from '../../Stores/context.js';
+import { common } from '../../Strings/common.js';
 import { journal as strings } from '../../Strings/journal.js';
-import { logs } from '../../Strings/logs.js';
 import { CrisisNotice } from '../Help/CrisisNotice.js';
 import { DeleteButton } from '../Logs/DeleteButton.js';
-import { LeaveGuard } from '../Logs/LeaveGuard.js';
 import { LogCaption } from '../Logs/LogCaption.js';
 import { SaveBar } from '../Logs/SaveBar.js';
-import { useTitle } from '../Logs/useTitle.js';
 import { useAppNavigation } from '../navigation.js';
 import { wordsOf } from './JournalScreen.js';
 import { useDraft } from './useDraft.js';
@@ -75,7 +75,7 @@ export function EntryForm({ editor }) {
         title={text.discardTitle}
         message={text.discardMessage}
         confirmTitle={text.confirmDiscard}
-        cancelTitle={logs.leave.stay}
+        cancelTitle={common.leave.stay}
         danger
         onConfirm={() => editor.discard().then(showList)}
         onClose={() => setDiscarding(false)}

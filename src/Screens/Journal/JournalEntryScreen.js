@@ -1,8 +1,7 @@
 import { when } from 'mobx';
 import { observer } from 'mobx-react';
 import { useEffect, useState } from 'react';
-import { ErrorState } from '../../Components/ErrorState.js';
-import { Loading } from '../../Components/Loading.js';
+import { Unloaded } from '../../Components/Unloaded.js';
 import { useStores } from '../../Stores/context.js';
 import { Opened } from '../Logs/Opened.js';
 import { EntryForm } from './EntryForm.js';
@@ -35,8 +34,6 @@ const AfterReadingDrafts = observer(
         () => setRead(true),
       );
     }, [stored]);
-    if (read) return children;
-    if (!stored.error) return <Loading />;
-    return <ErrorState message={stored.error.message} onRetry={stored.load} />;
+    return read ? children : <Unloaded error={stored.error} onRetry={stored.load} />;
   },
 );

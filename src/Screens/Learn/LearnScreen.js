@@ -6,12 +6,12 @@ import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { filterLessons, topicsOf } from '#core/lessons.js';
 import { Banner } from '../../Components/Banner.js';
+import { virtualList } from '../../Components/controls/virtualList';
 import { EmptyState } from '../../Components/EmptyState.js';
-import { ErrorState } from '../../Components/ErrorState.js';
-import { Loading } from '../../Components/Loading.js';
 import { Screen } from '../../Components/Screen.js';
 import { Stack } from '../../Components/Stack.js';
 import { Text } from '../../Components/Text.js';
+import { Unloaded } from '../../Components/Unloaded.js';
 import { useStores } from '../../Stores/context.js';
 import { learn } from '../../Strings/learn.js';
 import { space } from '../../Theme/index.js';
@@ -39,7 +39,9 @@ export const LearnScreen = observer(function LearnScreen() {
 
   if (!data) {
     return (
-      <Screen>{error ? <ErrorState message={error.message} onRetry={load} /> : <Loading />}</Screen>
+      <Screen>
+        <Unloaded error={error} onRetry={load} />
+      </Screen>
     );
   }
 
@@ -56,6 +58,7 @@ export const LearnScreen = observer(function LearnScreen() {
   return (
     <Screen scroll={false} style={styles.screen}>
       <FlatList
+        {...virtualList}
         data={cards}
         keyExtractor={({ lesson }) => lesson.id}
         contentContainerStyle={styles.list}

@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react';
-import { ErrorState } from '../../Components/ErrorState.js';
-import { Loading } from '../../Components/Loading.js';
+import { Unloaded } from '../../Components/Unloaded.js';
 import { useStores } from '../../Stores/context.js';
 
 /** Holds back what depends on the logs, since an unread list must never pass for an empty one. */
@@ -9,7 +8,6 @@ export const WhenLoaded = observer(
   function WhenLoaded({ children }) {
     const { records, sync } = useStores();
     if (records.logsLoaded) return children;
-    if (!sync.error) return <Loading />;
-    return <ErrorState message={sync.error.message} onRetry={() => sync.now()} />;
+    return <Unloaded error={sync.error} onRetry={() => sync.now()} />;
   },
 );

@@ -1,4 +1,5 @@
 import { detectCrisis } from '#core/index.js';
+import { LeaveGuard } from '../../Components/LeaveGuard.js';
 import { Screen } from '../../Components/Screen.js';
 import { useForm } from '../../Components/useForm.js';
 import { useStores } from '../../Stores/context.js';
@@ -6,7 +7,6 @@ import { logs } from '../../Strings/logs.js';
 import { mood as text } from '../../Strings/mood.js';
 import { CrisisNotice } from '../Help/CrisisNotice.js';
 import { DeleteButton } from '../Logs/DeleteButton.js';
-import { LeaveGuard } from '../Logs/LeaveGuard.js';
 import { Opened } from '../Logs/Opened.js';
 import { SaveBar } from '../Logs/SaveBar.js';
 import { WhenField } from '../Logs/WhenField.js';

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react';
 import { toIso } from '#core/time.js';
 import { ValidationError } from '#core/validation.js';
+import { useUnloadWarning } from '../../Components/controls/useUnloadWarning';
 import { useForm } from '../../Components/useForm.js';
 import { useStores } from '../../Stores/context.js';
 import { mood as text } from '../../Strings/mood.js';
@@ -19,6 +20,7 @@ export const NewMood = observer(function NewMood() {
     await moods.log.save({ ...values, loggedAt: toIso(clock.now()) });
     form.reset();
   });
+  useUnloadWarning(form.values.why !== '');
   return (
     <>
       <MoodFields

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react';
 import { useEffect, useState } from 'react';
 import { Button } from '../../Components/Button.js';
+import { Greeting } from '../../Components/Greeting.js';
 import { Link } from '../../Components/Link.js';
 import { Row } from '../../Components/Row.js';
 import { Screen } from '../../Components/Screen.js';
@@ -9,7 +10,6 @@ import { PaywallStore } from '../../Stores/PaywallStore.js';
 import { premium as text } from '../../Strings/premium.js';
 import { useAppNavigation } from '../navigation.js';
 import { OperatorLinks } from '../Settings/OperatorLinks.js';
-import { Greeting } from '../Welcome/Greeting.js';
 import { Benefits } from './Benefits.js';
 import { Offer } from './Offer.js';
 import { sourceOfPremium } from './sourceOfPremium.js';

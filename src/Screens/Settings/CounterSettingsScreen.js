@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { amountAsTyped } from '#core/money.js';
 import { Banner } from '../../Components/Banner.js';
 import { Button } from '../../Components/Button.js';
+import { LeaveGuard } from '../../Components/LeaveGuard.js';
 import { Screen } from '../../Components/Screen.js';
 import { useForm } from '../../Components/useForm.js';
 import { useStores } from '../../Stores/context.js';
@@ -27,12 +28,13 @@ export const CounterSettingsScreen = observer(function CounterSettingsScreen() {
     const names = /** @type {(keyof typeof opened)[]} */ (Object.keys(values));
     const changed = names.filter((name) => values[name] !== opened[name]);
     await sobriety.saveForm(Object.fromEntries(changed.map((name) => [name, values[name]])));
-    navigation.goBack();
+    navigation.popTo('Settings');
   });
   return (
     <Screen footer={<Button title={common.save} onPress={form.submit} />}>
       <Banner tone="danger" message={form.error} />
       <CounterFields field={form.field} />
+      <LeaveGuard unsaved={form.dirty} />
     </Screen>
   );
 });

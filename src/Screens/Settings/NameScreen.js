@@ -3,5 +3,6 @@ import { useAppNavigation } from '../navigation.js';
 import { RoleForm } from '../Welcome/RoleForm.js';
 
 export function NameScreen() {
-  return <RoleForm action={common.save} onSaved={useAppNavigation().goBack} />;
+  const navigation = useAppNavigation();
+  return <RoleForm action={common.save} onSaved={() => navigation.popTo('Settings')} />;
 }

@@ -4,6 +4,7 @@ import { MINUTE, toIso } from '#core/time.js';
 import { Banner } from '../../Components/Banner.js';
 import { Button } from '../../Components/Button.js';
 import { DateTimeField } from '../../Components/DateTimeField.js';
+import { LeaveGuard } from '../../Components/LeaveGuard.js';
 import { Screen } from '../../Components/Screen.js';
 import { Text } from '../../Components/Text.js';
 import { TimeField } from '../../Components/TimeField.js';
@@ -45,6 +46,7 @@ export const SetupScreen = observer(function SetupScreen() {
       </CounterFields>
       <TimeField label={setup.reminder} {...form.field('reminderTime')} />
       <SettingsLink />
+      <LeaveGuard unsaved={form.dirty} />
     </Screen>
   );
 });

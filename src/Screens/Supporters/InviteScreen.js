@@ -2,6 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { DEFAULT_SHARED_NAME } from '#core/supporters.js';
 import { Banner } from '../../Components/Banner.js';
 import { Button } from '../../Components/Button.js';
+import { LeaveGuard } from '../../Components/LeaveGuard.js';
 import { Screen } from '../../Components/Screen.js';
 import { TextField } from '../../Components/TextField.js';
 import { useForm } from '../../Components/useForm.js';
@@ -35,6 +36,7 @@ export function InviteScreen() {
         {...form.field('sharedName')}
       />
       <Banner icon={ShieldCheck} title={strings.privacyTitle} message={strings.privacy} />
+      <LeaveGuard unsaved={form.dirty} />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { ValidationError } from '#core/validation.js';
 import { Banner } from '../../Components/Banner.js';
 import { Button } from '../../Components/Button.js';
 import { ChoiceField } from '../../Components/ChoiceField.js';
+import { LeaveGuard } from '../../Components/LeaveGuard.js';
 import { Screen } from '../../Components/Screen.js';
 import { TextField } from '../../Components/TextField.js';
 import { useForm } from '../../Components/useForm.js';
@@ -44,6 +45,7 @@ export const RoleForm = observer(
         />
         <Banner tone="danger" message={form.error} />
         {children}
+        <LeaveGuard unsaved={form.dirty} />
       </Screen>
     );
   },

@@ -1,19 +1,20 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { ConfirmDialog } from '../../Components/ConfirmDialog.js';
-import { logs } from '../../Strings/logs.js';
-import { useAppNavigation } from '../navigation.js';
+import { common } from '../Strings/common.js';
+import { ConfirmDialog } from './ConfirmDialog.js';
+import { useUnloadWarning } from './controls/useUnloadWarning';
 
 /** @import { NavigationAction } from '@react-navigation/native' */
 
 /**
- * Asks before Back throws away what was entered. A form that is done leaves with `popTo`, which
- * passes.
+ * Asks before Back or a reload throws away what was entered. A form that is done leaves with
+ * `popTo`, which passes.
  * @param {{ unsaved: boolean }} props
  */
 export function LeaveGuard({ unsaved }) {
-  const navigation = useAppNavigation();
+  const navigation = useNavigation();
   const [held, setHeld] = useState(/** @type {NavigationAction | null} */ (null));
+  useUnloadWarning(unsaved);
   usePreventRemove(unsaved, ({ data: { action } }) => {
     if (action.type === 'POP_TO') navigation.dispatch(action);
     else setHeld(action);
@@ -21,10 +22,10 @@ export function LeaveGuard({ unsaved }) {
   return (
     <ConfirmDialog
       visible={held !== null}
-      title={logs.leave.title}
-      message={logs.leave.message}
-      confirmTitle={logs.leave.confirm}
-      cancelTitle={logs.leave.stay}
+      title={common.leave.title}
+      message={common.leave.message}
+      confirmTitle={common.leave.confirm}
+      cancelTitle={common.leave.stay}
       danger
       onConfirm={() => held && navigation.dispatch(held)}
       onClose={() => setHeld(null)}

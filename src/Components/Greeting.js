@@ -1,8 +1,8 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { View } from 'react-native';
-import { space, useTheme } from '../../Theme/index.js';
-import { GradientCard } from '../../Components/GradientCard.js';
-import { Text } from '../../Components/Text.js';
+import { space, useTheme } from '../Theme/index.js';
+import { GradientCard } from './GradientCard.js';
+import { Text } from './Text.js';
 
 /**
  * The picture and promise that greet someone new.

@@ -1,0 +1,36 @@
+import { observer } from 'mobx-react';
+import { Banner } from '../../Components/Banner.js';
+import { Button } from '../../Components/Button.js';
+import { TextField } from '../../Components/TextField.js';
+import { useForm } from '../../Components/useForm.js';
+import { useAppStores } from '../../Stores/context.js';
+import { welcome } from '../../Strings/welcome.js';
+
+/** Asks for an address, and has a sign-in code sent to it. */
+export const EmailForm = observer(
+  /** @param {{ hint?: string, onSent: () => void }} props */
+  function EmailForm({ hint, onSent }) {
+    const { session } = useAppStores();
+    const form = useForm({ email: session.email }, async ({ email }) => {
+      await session.requestCode(email);
+      onSent();
+    });
+    return (
+      <>
+        <TextField
+          label={welcome.email}
+          hint={hint}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={form.submit}
+          {...form.field('email')}
+        />
+        <Banner tone="danger" message={form.error} />
+        <Button title={welcome.sendCode} busy={form.busy} onPress={form.submit} />
+      </>
+    );
+  },
+);
