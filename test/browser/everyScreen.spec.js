@@ -113,6 +113,15 @@ test('a first day, with nothing logged', async ({ demo, openApp }) => {
   await check(page, 'This lesson is part of Premium');
 });
 
+test('charts as numbers, and the wheel as a list', async ({ demo, openApp }) => {
+  const page = await openApp(demo.people.recovery, { path: '/cravings/patterns' });
+  await page.getByRole('button', { name: /Show the numbers: Hardest day/ }).click();
+  await check(page, 'Wednesday');
+  await page.getByRole('tab', { name: 'Mood' }).click();
+  await press(page, 'Choose from a list');
+  await check(page, 'Choose on the wheel');
+});
+
 test('a new supporter and a new therapist', async ({ demo, openApp }) => {
   await check(await openApp(await demo.signUp({ role: 'supporter' })), 'Invite code');
   await check(await openApp(await demo.signUp({ role: 'therapist' })), 'Set up your profile');
@@ -175,11 +184,16 @@ test('a room’s dialogs, and a message that was not sent', async ({ demo, openA
   await checkDialog(offline, 'Delete unsent message', 'Delete this message?');
 });
 
-test('an invitation, and a reset', async ({ demo, openApp }) => {
+test('an invitation, a slip and a reset', async ({ demo, openApp }) => {
   const page = await openApp(await demo.signUp(), { path: '/supporters/invite' });
   await press(page, 'Create code');
   await check(page, 'Works once');
-  await page.goto('/reset');
+  await page.goto('/cravings/entry');
+  await page.getByLabel('Trigger').selectOption('Stress');
+  await page.getByRole('radio', { name: 'Used' }).click();
+  await press(page, 'Save craving');
+  await check(page, 'Thank you for being honest');
+  await press(page, 'Reset date');
   await press(page, 'Reset my date');
   await check(page, 'Your new run has started');
 });

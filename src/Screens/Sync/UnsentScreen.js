@@ -8,6 +8,7 @@ import { Screen } from '../../Components/Screen.js';
 import { Text } from '../../Components/Text.js';
 import { useStores } from '../../Stores/context.js';
 import { sync as text } from '../../Strings/sync.js';
+import { space } from '../../Theme/index.js';
 import { RefusedChange } from './RefusedChange.js';
 
 export const UnsentScreen = observer(function UnsentScreen() {
@@ -21,7 +22,7 @@ export const UnsentScreen = observer(function UnsentScreen() {
         <RefusedChange key={change.type + change.record.id} change={change} />
       ))}
       {waiting > 0 && (
-        <Card>
+        <Card style={{ gap: space.md }}>
           <Text variant="subheading">{text.waiting(waiting)}</Text>
           <Text tone="muted">{text.unsent.reassurance}</Text>
           <Button kind="secondary" {...tryNow} />
