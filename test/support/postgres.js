@@ -79,7 +79,7 @@ export async function startPostgres({ durable = false } = {}) {
  * @param {string} url
  * @param {string[]} statements
  */
-async function execute(url, ...statements) {
+export async function execute(url, ...statements) {
   const client = new pg.Client(url);
   await client.connect();
   try {
