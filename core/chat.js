@@ -27,7 +27,7 @@ export const newRoom = z.object({
   description: field.optional(field.label(140)),
 });
 
-export const messageShape = z.object({
+const messageShape = z.object({
   id: z.guid(),
   roomId: z.guid(),
   seq: z.int().describe('Its place in the room, from 1.'),

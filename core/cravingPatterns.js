@@ -1,6 +1,6 @@
-import { beatsChance, leadsClearly, shiftIn, sum } from './evidence.js';
+import { beatsChance, leadsClearly, shiftIn } from './evidence.js';
 import { logsIn } from './period.js';
-import { rankNames, tally } from './tally.js';
+import { rankNames, sum, tally } from './tally.js';
 
 /** @import { Period, Placed } from './period.js' */
 /** @import { Craving } from './records/types.js' */

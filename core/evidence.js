@@ -1,3 +1,5 @@
+import { sum } from './tally.js';
+
 /** A finding is stated only when chance alone would show one less often than this. */
 const FALSE_ALARM_RATE = 0.05;
 
@@ -5,9 +7,6 @@ const FEWEST_VALUES_A_SIDE = 4;
 
 /** Student's t at the false alarm rate, for the smallest samples compared. */
 const CLEAR_OF_NOISE = 2.45;
-
-/** @param {readonly number[]} values */
-export const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 /** @param {readonly number[]} values */
 const mean = (values) => sum(values) / values.length;

@@ -1,5 +1,5 @@
 import { ROLES } from './account.js';
-import { foldText } from './text.js';
+import { distinctNames, foldText } from './text.js';
 
 export const AUDIENCES = /** @type {const} */ ([...ROLES, 'all']);
 
@@ -71,10 +71,5 @@ export function filterLessons(lessons, { audience, topic }) {
  * @param {{ topic: string }[]} lessons
  */
 export function topicsOf(lessons) {
-  /** @type {Map<string, string>} */
-  const topics = new Map();
-  for (const { topic } of lessons) {
-    if (!topics.has(foldText(topic))) topics.set(foldText(topic), topic);
-  }
-  return [...topics.values()];
+  return distinctNames(lessons.map(({ topic }) => topic));
 }

@@ -1,3 +1,4 @@
+import { sum } from './tally.js';
 import { addCalendar, DAY, HOUR, MINUTE, toMillis, wallTime } from './time.js';
 
 /** @import { Instant } from './time.js' */
@@ -82,5 +83,5 @@ export function runDays({ startAt, endedAt, timezone }, now) {
  */
 export function runTotals(runs, now) {
   const lengths = runs.map((run) => runDays(run, now));
-  return { longest: Math.max(0, ...lengths), total: lengths.reduce((sum, n) => sum + n, 0) };
+  return { longest: Math.max(0, ...lengths), total: sum(lengths) };
 }

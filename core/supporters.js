@@ -10,7 +10,7 @@ import { withoutControls } from './text.js';
 
 export const INVITE_HOURS = 48;
 export const MOST_OPEN_INVITES = 10;
-export const LINK_NAME_LIMIT = 40;
+const LINK_NAME_LIMIT = 40;
 export const DEFAULT_SHARED_NAME = 'Someone you support';
 
 const optionalName = z.preprocess(

@@ -1,5 +1,8 @@
 import { foldText } from './text.js';
 
+/** @param {readonly number[]} values */
+export const sum = (values) => values.reduce((total, value) => total + value, 0);
+
 /**
  * How often each value occurs, in the order first seen.
  * @template Value

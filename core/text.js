@@ -32,3 +32,14 @@ export function foldText(text) {
 export function withoutControls(text) {
   return text.replace(/(?![\t\n\r])[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu, '');
 }
+
+/**
+ * Each name once, as first spelled. Those that differ only in case or spacing are the same.
+ * @param {readonly string[]} names
+ */
+export function distinctNames(names) {
+  /** @type {Map<string, string>} */
+  const firsts = new Map();
+  for (const name of names) if (!firsts.has(foldText(name))) firsts.set(foldText(name), name);
+  return [...firsts.values()];
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import * as field from './fields.js';
 import { messages } from './messages.js';
-import { foldText, withoutControls } from './text.js';
+import { distinctNames, foldText, withoutControls } from './text.js';
 
 export const THERAPIST_STATUSES = /** @type {const} */ (['pending', 'verified', 'suspended']);
 
@@ -22,7 +22,7 @@ const terms = z
       typeof value === 'string' ? value.split(SEPARATOR).filter((term) => term.trim()) : value,
     field.list(field.label(THERAPIST_LIMITS.term), THERAPIST_LIMITS.terms),
   )
-  .overwrite((all) => all.filter((term, at) => all.map(foldText).indexOf(foldText(term)) === at))
+  .overwrite(distinctNames)
   .refine((all) => all.length > 0, messages.required);
 
 /** `photo` is a file in base64. Null removes the stored one, and leaving it out keeps it. */

@@ -1,5 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, toIso } from '#core/time.js';
+import { repeatEvery } from './repeatEvery.js';
 
 /** @import { Kysely } from 'kysely' */
 /** @import { Logger } from 'pino' */
@@ -100,20 +100,12 @@ export class EventBus {
   /** Delivers events from now on. Returns the function that stops it. */
   async listen() {
     let { seq } = await this.#db.selectFrom('event_counter').selectAll().executeTakeFirstOrThrow();
-    const stopper = new AbortController();
-    const { signal } = stopper;
-    const polling = (async () => {
-      while (await sleep(POLL_INTERVAL, true, { signal }).catch(() => false)) {
-        for (const event of await this.#after(seq)) {
-          seq = event.seq;
-          await this.#deliver(event);
-        }
+    return repeatEvery(POLL_INTERVAL, async () => {
+      for (const event of await this.#after(seq)) {
+        seq = event.seq;
+        await this.#deliver(event);
       }
-    })();
-    return () => {
-      stopper.abort();
-      return polling;
-    };
+    });
   }
 
   /** @param {number} seq */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { badgeById } from '../badges.js';
 import * as field from '../fields.js';
 import { messages } from '../messages.js';
-import { foldText } from '../text.js';
+import { distinctNames } from '../text.js';
 
 /** Longest texts, in characters, and longest lists. */
 export const LIMITS = {
@@ -113,18 +113,12 @@ const mood = record({
   why: field.optionalProse(LIMITS.note),
 });
 
-/** @param {string[]} tags */
-function distinct(tags) {
-  const folded = tags.map(foldText);
-  return tags.filter((_, index) => folded.indexOf(folded[index]) === index);
-}
-
 const journal = record({
   createdAt: field.instant,
   timezone: field.timezone,
   title: field.optionalLine(LIMITS.title),
   body: field.prose(LIMITS.body),
-  tags: field.list(field.line(LIMITS.tag), LIMITS.tags).transform(distinct),
+  tags: field.list(field.line(LIMITS.tag), LIMITS.tags).transform(distinctNames),
   milestone: z.boolean().default(false),
   conflictOf: field.optional(field.uuid),
 });
@@ -184,7 +178,6 @@ const declarations = {
 /** @typedef {Records['craving']} Craving */
 /** @typedef {Records['mood']} MoodEntry */
 /** @typedef {Records['journal']} JournalEntry */
-/** @typedef {Records['lessonProgress']} LessonProgress */
 /** @typedef {(typeof SUBSTANCE_KINDS)[number]} SubstanceKind */
 
 /**

@@ -24,8 +24,6 @@ export const EDITS_REMEMBERED = 32;
  * @property {Refusal} [error]
  */
 
-/** @typedef {{ cursor: string | null, changes: Change[] }} SyncRequest */
-
 /**
  * @typedef {object} SyncResponse
  * @property {ChangeResult[]} results One for each change, in the order sent.

@@ -36,7 +36,7 @@ onEachDatabase(({ startServer }) => {
     });
     const { premium } = server.services;
     const ids = [ann.user.id, other.user.id];
-    const entitled = await server.db.transaction().execute((trx) => premium.premiumAmong(ids, trx));
+    const entitled = await premium.premiumAmong(ids);
     assert.deepEqual([...entitled], [ann.user.id]);
 
     await premium.grant(other.user.id, server.clock.iso(DAY));

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { DAY, toIso } from '#core/time.js';
+import { anyOf } from '../../db/anyOf.js';
 import { currentEpoch } from '../../db/epoch.js';
 import { groupCommit } from '../../db/groupCommit.js';
 import { ApiError } from '../../errors.js';
@@ -97,15 +98,11 @@ export class Sessions {
 
   /** @param {readonly string[]} ids */
   async #read(ids) {
-    const wanted = this.#context.rowsOf(
-      { id: 'text' },
-      ids.map((id) => ({ id })),
-    );
     /** @type {RawBuilder<SessionRow>} */
     const query = sql`
       select users.*, sessions.id as "sessionId", sessions."expiresAt"
       from sessions join users on users.id = sessions."userId"
-      where sessions.id in ${wanted}`;
+      where sessions.id in ${anyOf(this.#context, ids)}`;
     const { rows } = await query.execute(this.#db);
     const byId = new Map(rows.map((row) => [row.sessionId, row]));
     return ids.map((id) => byId.get(id));

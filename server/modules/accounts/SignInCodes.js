@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import { LONG_CODE_LENGTH } from '#core/account.js';
 import { MINUTE, toIso } from '#core/time.js';
+import { newSixDigitCode, wrongCode } from '../../codes.js';
 import { ApiError } from '../../errors.js';
 import { hashOf } from '../../hash.js';
 import { mailerOf } from '../../providers/mail.js';
@@ -64,7 +65,7 @@ export class SignInCodes {
     }
     await this.#limits.takeMail(email, client);
 
-    const code = String(randomInt(1_000_000)).padStart(6, '0');
+    const code = newSixDigitCode();
     const longCode = newLongCode();
     const emailHash = hashOf(email);
     await this.#db
@@ -105,7 +106,7 @@ export class SignInCodes {
     const counts = isLong || (await this.#liveCodes(email, client)).includes(hash);
     if (!counts || !(await this.#spend(email, isLong ? 'longCodeHash' : 'codeHash', hash))) {
       const message = 'That code is not right, or it has expired. Check it, or ask for a new one.';
-      throw new ApiError(422, 'wrong_code', message, { fields: { code: message } });
+      throw wrongCode(message);
     }
     await this.#limits.startAgain(email, client);
   }

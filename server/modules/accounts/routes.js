@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { codeAnswer, codeRequest, userPatch } from '#core/account.js';
 import { clientOf } from '../../http/clientOf.js';
+import { done } from '../../http/shapes.js';
 import { me, signedIn } from './schemas.js';
 
 const PROXY_HEADER = /^(forwarded|via|x-real-ip|x-forwarded-.+)$/;
 const signOut = z.object({ everywhere: z.boolean().default(false) });
-const done = z.object({});
 
 /** @type {import('../index.js').Module['routes']} */
 export const routes = (app, { services: { accounts } }) => {
@@ -13,7 +13,7 @@ export const routes = (app, { services: { accounts } }) => {
     '/v1/auth/code',
     {
       config: { public: true },
-      schema: { summary: 'Send a sign-in code', body: codeRequest, response: { 200: done } },
+      schema: { summary: 'Send a sign-in code', body: codeRequest, response: done },
     },
     async (request) => {
       const isProxied = Object.keys(request.headers).some((name) => PROXY_HEADER.test(name));
@@ -33,7 +33,7 @@ export const routes = (app, { services: { accounts } }) => {
 
   app.post(
     '/v1/auth/sign-out',
-    { schema: { summary: 'Sign out here or everywhere', body: signOut, response: { 200: done } } },
+    { schema: { summary: 'Sign out here or everywhere', body: signOut, response: done } },
     async ({ body, session, user }) => {
       await (body.everywhere
         ? accounts.sessions.endAll(user.id)

@@ -1,15 +1,15 @@
-import { toIso } from '#core/time.js';
+import { HOUR, toIso } from '#core/time.js';
+import { anyOf } from '../../db/anyOf.js';
 import { ApiError, notFound } from '../../errors.js';
 import { notifyClients, userRoom } from '../../realtime/rooms.js';
 import { announceRooms } from './channels.js';
 import { professionalNames } from './messageView.js';
-import { anyOf } from './tables.js';
 
 /** @import { BlockedPerson } from '#core/chat.js' */
 /** @import { Context } from '../../context.js' */
 /** @import { ChatDb } from './tables.js' */
 
-const CHANGES = { name: 'chat.blocks', most: 120, per: 60 * 60_000 };
+const CHANGES = { name: 'blocks', most: 120, per: HOUR };
 
 export class Blocks {
   #context;

@@ -1,8 +1,8 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { anyOf } from '../../db/anyOf.js';
 import { userRoom } from '../../realtime/rooms.js';
+import { repeatEvery } from '../../repeatEvery.js';
 import { channelOf } from './channels.js';
 import { namedMessages, toMessages } from './messageView.js';
-import { anyOf } from './tables.js';
 
 /** @import { Server } from 'socket.io' */
 /** @import { Message } from '#core/chat.js' */
@@ -43,16 +43,9 @@ export class Feed {
   start(io) {
     this.#io = io;
     io.on(ROOMS_ADVANCED, (/** @type {Head[]} */ heads) => this.#follow(heads));
-    const stopper = new AbortController();
-    const { signal } = stopper;
-    const sweeping = (async () => {
-      while (await sleep(SWEEP_INTERVAL, true, { signal }).catch(() => false)) {
-        await this.#sweep(io).catch(this.#putOff);
-      }
-    })();
+    const stopSweeping = repeatEvery(SWEEP_INTERVAL, () => this.#sweep(io).catch(this.#putOff));
     return async () => {
-      stopper.abort();
-      await Promise.all([sweeping, ...[...this.#watched.values()].map(({ turn }) => turn)]);
+      await Promise.all([stopSweeping(), ...[...this.#watched.values()].map(({ turn }) => turn)]);
     };
   }
 

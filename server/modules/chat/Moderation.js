@@ -2,16 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { REPORTS_TO_HIDE } from '#core/chat.js';
 import { HOUR, toIso } from '#core/time.js';
+import { anyOf } from '../../db/anyOf.js';
 import { ApiError, notFound } from '../../errors.js';
 import { notifyClients } from '../../realtime/rooms.js';
 import { channelOf } from './channels.js';
 import { namedMessages, professionalNames } from './messageView.js';
-import { anyOf, lockRooms, nextRevision } from './tables.js';
+import { lockRooms, nextRevision } from './tables.js';
 
 /** @import { Context } from '../../context.js' */
 /** @import { ChatDb, MessageRow, MessageState } from './tables.js' */
 
-const REPORTING = { name: 'chat.reports', most: 120, per: HOUR };
+const REPORTING = { name: 'reports', most: 120, per: HOUR };
 
 export class Moderation {
   #context;

@@ -4,9 +4,9 @@ import { newRoom } from '#core/chat.js';
 import { foldText } from '#core/text.js';
 import { DAY, toIso } from '#core/time.js';
 import { validate } from '#core/validation.js';
+import { anyOf } from '../../db/anyOf.js';
 import { ApiError, notFound } from '../../errors.js';
 import { closuresOf } from './closures.js';
-import { anyOf } from './tables.js';
 
 /** @import { Context } from '../../context.js' */
 /** @import { ChatDb, RoomRow } from './tables.js' */
@@ -14,7 +14,7 @@ import { anyOf } from './tables.js';
 /** Published when staff add a community room. */
 export const ROOM_ADDED = 'chat.roomAdded';
 
-const NEW_CONVERSATIONS = { name: 'chat.conversations', most: 30, per: DAY };
+const NEW_CONVERSATIONS = { name: 'new conversations', most: 30, per: DAY };
 
 export class Rooms {
   #context;

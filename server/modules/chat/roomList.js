@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { inboxOrder, UNREAD_REACH } from '#core/chat.js';
+import { anyOf } from '../../db/anyOf.js';
 import { closuresOf } from './closures.js';
 import { namedMessages, notBlockedBy, toMessages } from './messageView.js';
-import { anyOf } from './tables.js';
 
 /** @import { User } from '#core/account.js' */
 /** @import { Room } from '#core/chat.js' */

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { newReport, pageShape, roomShape } from '#core/chat.js';
 import { uuid } from '#core/fields.js';
+import { byId, done } from '../../http/shapes.js';
 import { readPage } from './history.js';
 import { listRooms } from './roomList.js';
 
-const params = z.object({ id: uuid });
 const counter = z.coerce.number().int().min(0);
 const place = z.object({ before: counter, after: counter, revision: counter }).partial();
-const done = { 200: z.object({}) };
 const blocked = { 200: z.object({ people: z.array(z.object({ id: uuid, name: z.string() })) }) };
 
 /** @type {import('../index.js').Module['routes']} */
@@ -43,7 +42,7 @@ export const routes = (app, context) => {
     {
       schema: {
         summary: 'Read the newest page, an older one, or what has happened since one',
-        params,
+        params: byId,
         querystring: place,
         response: { 200: pageShape },
       },
@@ -57,7 +56,7 @@ export const routes = (app, context) => {
     {
       schema: {
         summary: 'Mark a room as read up to a message',
-        params,
+        params: byId,
         body: z.object({ seq: z.int().min(0) }),
         response: done,
       },
@@ -67,13 +66,15 @@ export const routes = (app, context) => {
 
   app.post(
     '/v1/messages/:id/reports',
-    { schema: { summary: 'Report a message', params, body: newReport, response: done } },
+    { schema: { summary: 'Report a message', params: byId, body: newReport, response: done } },
     ({ user, params, body }) => moderation.report(params.id, user.id, body.reason).then(() => ({})),
   );
 
   app.post(
     '/v1/messages/:id/hide',
-    { schema: { summary: 'Hide a message, as a verified therapist', params, response: done } },
+    {
+      schema: { summary: 'Hide a message, as a verified therapist', params: byId, response: done },
+    },
     ({ user, params }) => moderation.hide(params.id, user.id).then(() => ({})),
   );
 
@@ -85,13 +86,13 @@ export const routes = (app, context) => {
 
   app.put(
     '/v1/blocks/:id',
-    { schema: { summary: 'Block a person', params, response: done } },
+    { schema: { summary: 'Block a person', params: byId, response: done } },
     ({ user, params }) => blocks.add(user.id, params.id).then(() => ({})),
   );
 
   app.delete(
     '/v1/blocks/:id',
-    { schema: { summary: 'Unblock a person', params, response: done } },
+    { schema: { summary: 'Unblock a person', params: byId, response: done } },
     ({ user, params }) => blocks.remove(user.id, params.id).then(() => ({})),
   );
 };

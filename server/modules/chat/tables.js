@@ -1,3 +1,5 @@
+import { anyOf } from '../../db/anyOf.js';
+
 /** @import { Generated, Kysely, Selectable } from 'kysely' */
 /** @import { Context } from '../../context.js' */
 /** @import { AccountTables } from '../accounts/index.js' */
@@ -54,16 +56,6 @@
 
 /** @typedef {Selectable<RoomTable>} RoomRow */
 /** @typedef {Kysely<Tables>} ChatDb */
-
-/**
- * A list of ids as a subquery, for `in`.
- * @param {Context} context
- * @param {Iterable<string>} ids
- */
-export function anyOf({ rowsOf }, ids) {
-  const rows = [...new Set(ids)].map((id) => ({ id }));
-  return /** @type {import('kysely').RawBuilder<string>} */ (rowsOf({ id: 'text' }, rows));
-}
 
 /**
  * Reads rooms and holds them until the transaction ends. SQLite's transaction already holds them.

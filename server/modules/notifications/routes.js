@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { line, oneOf } from '#core/fields.js';
+import { done } from '../../http/shapes.js';
 
 const device = z.object({
   token: line(1024).regex(/^[!-~]*$/, 'That is not a Firebase registration token.'),
@@ -9,7 +10,6 @@ const device = z.object({
     .toLowerCase()
     .pipe(oneOf(['ios', 'android'])),
 });
-const done = { 200: z.object({}) };
 
 /** @type {import('../index.js').Module['routes']} */
 export const routes = (app, { services: { notifications } }) => {

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import { isPremium } from '#core/premium.js';
+import { anyOf } from '../../db/anyOf.js';
 import { VendorErasures } from '../../providers/vendorErasures.js';
 import { announceChange } from './announceChange.js';
 import { StoreChecks } from './StoreChecks.js';
@@ -25,46 +25,33 @@ export class Premium {
 
   /** @param {string} userId */
   async entitlementOf(userId) {
-    const [row] = await this.#rows([userId], this.#db);
+    const [row] = await this.#rows([userId]);
     const entitlement = toEntitlement(userId, row);
     return { ...entitlement, premium: isPremium(entitlement, this.#context.now()) };
   }
 
-  /**
-   * @param {string} userId
-   * @param {Kysely<Tables>} [db] The transaction, when inside one.
-   */
-  async isPremium(userId, db = this.#db) {
-    return (await this.premiumAmong([userId], db)).has(userId);
+  /** @param {string} userId */
+  async isPremium(userId) {
+    return (await this.entitlementOf(userId)).premium;
   }
 
   /**
    * Which of these people have premium, in one query.
-   * @param {Iterable<string>} userIds
-   * @param {Kysely<Tables>} [db] The transaction, when inside one.
-   * @returns {Promise<Set<string>>}
+   * @param {string[]} userIds
    */
-  async premiumAmong(userIds, db = this.#db) {
+  async premiumAmong(userIds) {
     const now = this.#context.now();
-    const rows = await this.#rows([...userIds], db);
+    const rows = userIds.length > 0 ? await this.#rows(userIds) : [];
     const entitled = rows.filter((row) => isPremium(toEntitlement(row.userId, row), now));
     return new Set(entitled.map(({ userId }) => userId));
   }
 
-  /**
-   * @param {string[]} userIds
-   * @param {Kysely<Tables>} db
-   */
-  async #rows(userIds, db) {
-    if (userIds.length === 0) return [];
-    const wanted = this.#context.rowsOf(
-      { id: 'text' },
-      userIds.map((id) => ({ id })),
-    );
-    return db
+  /** @param {string[]} userIds */
+  #rows(userIds) {
+    return this.#db
       .selectFrom('entitlements')
       .selectAll()
-      .where(sql`"userId"`, 'in', wanted)
+      .where('userId', 'in', anyOf(this.#context, userIds))
       .execute();
   }
 

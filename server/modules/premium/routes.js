@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { list, uuid } from '#core/fields.js';
 import { ApiError, notFound } from '../../errors.js';
 import { hashOf } from '../../hash.js';
+import { done } from '../../http/shapes.js';
 
 const time = z.iso.datetime().nullable();
 const entitlement = z.object({
@@ -68,7 +69,7 @@ export const routes = (app, { services: { premium }, settings }) => {
       schema: {
         summary: 'Hear from RevenueCat, whose Authorization header is REVENUECAT_WEBHOOK_AUTH',
         body: webhook,
-        response: { 200: z.object({}) },
+        response: done,
       },
       async onRequest({ headers }) {
         const expected = settings.REVENUECAT_WEBHOOK_AUTH;

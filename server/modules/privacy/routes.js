@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { exportFileName } from '#core/export.js';
 import { HOUR } from '#core/time.js';
+import { done } from '../../http/shapes.js';
 import { exportStream } from './exportStream.js';
 import { linksFrom, operatorLinks } from './operatorLinks.js';
 
@@ -42,7 +43,7 @@ export const routes = (app, context) => {
         // Some clients cannot send a body with DELETE.
         querystring: z.object({ eraseMessages: z.stringbool().optional() }),
         body: z.object({ eraseMessages: z.boolean().optional() }),
-        response: { 200: z.object({}) },
+        response: done,
       },
     },
     async ({ user, body, query }) => {

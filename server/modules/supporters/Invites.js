@@ -1,6 +1,7 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { INVITE_HOURS, MOST_OPEN_INVITES } from '#core/supporters.js';
 import { DAY, HOUR, MINUTE, toIso } from '#core/time.js';
+import { newSixDigitCode, wrongCode } from '../../codes.js';
 import { ApiError } from '../../errors.js';
 import { hashOf } from '../../hash.js';
 import { CODE_SPENT } from './tables.js';
@@ -54,7 +55,7 @@ export class Invites {
     const link = { ...form, id, recoveryUserId: ownerId, expiresAt, acknowledged: 0 };
 
     for (let draw = 0; draw < MOST_DRAWS; draw++) {
-      const code = String(randomInt(1_000_000)).padStart(6, '0');
+      const code = newSixDigitCode();
       const slot = await this.#freeSlot(ownerId);
       const { numInsertedOrUpdatedRows } = await this.#db
         .insertInto('supporter_links')
@@ -103,7 +104,7 @@ export class Invites {
       .executeTakeFirst();
     if (link) return link;
     const message = `That code did not work. A code works once, for ${INVITE_HOURS} hours. Check it, or ask for a new one.`;
-    throw new ApiError(422, 'wrong_code', message, { fields: { code: message } });
+    throw wrongCode(message);
   }
 
   async sweep() {

@@ -8,7 +8,6 @@ import { REVOKED } from './tables.js';
 /** @import { Kysely } from 'kysely' */
 /** @import { SupportedPerson, SupporterLink } from '#core/supporters.js' */
 /** @import { Context } from '../../context.js' */
-/** @import { Db } from '../../db/index.js' */
 /** @import { Tables } from './tables.js' */
 
 export class Supporters {
@@ -105,12 +104,9 @@ export class Supporters {
     if (supporterId) await this.#tell(supporterId);
   }
 
-  /**
-   * For a restore: a backup can hold links that their owners have since revoked.
-   * @param {Db} [db] The caller's transaction, if it is in one.
-   */
-  async endAll(db = this.#db) {
-    await db.deleteFrom('supporter_links').execute();
+  /** For a restore: a backup can hold links that their owners have since revoked. */
+  async endAll() {
+    await this.#db.deleteFrom('supporter_links').execute();
   }
 
   /**

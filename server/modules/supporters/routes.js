@@ -1,11 +1,9 @@
 import { z } from 'zod';
-import { uuid } from '#core/fields.js';
 import { inviteAnswer, inviteForm, supporterLink } from '#core/supporters.js';
 import { ApiError } from '../../errors.js';
 import { clientOf } from '../../http/clientOf.js';
+import { byId, done } from '../../http/shapes.js';
 
-const params = z.object({ id: uuid });
-const done = z.object({});
 const invite = z.object({ id: z.guid(), code: z.string(), expiresAt: z.iso.datetime() });
 const links = z.object({ links: z.array(supporterLink) });
 const redeemed = z.object({ sharedName: z.string() });
@@ -61,7 +59,7 @@ export const routes = (app, { services: { supporters } }) => {
 
   app.post(
     '/v1/supporter-links/:id/acknowledge',
-    { schema: { summary: 'Say that you have seen a new link', params, response: { 200: done } } },
+    { schema: { summary: 'Say that you have seen a new link', params: byId, response: done } },
     async ({ user, params: { id } }) => {
       await supporters.acknowledge(user.id, id);
       return {};
@@ -70,7 +68,7 @@ export const routes = (app, { services: { supporters } }) => {
 
   app.delete(
     '/v1/supporter-links/:id',
-    { schema: { summary: 'Revoke a link or cancel its code', params, response: { 200: done } } },
+    { schema: { summary: 'Revoke a link or cancel its code', params: byId, response: done } },
     async ({ user, params: { id } }) => {
       await supporters.revoke(user.id, id);
       return {};

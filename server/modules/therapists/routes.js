@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { uuid } from '#core/fields.js';
 import { therapist, therapistForm, therapistProfile } from '#core/therapists.js';
 import { ApiError, notFound } from '../../errors.js';
 import { pictureOf } from '../../http/picture.js';
+import { byId } from '../../http/shapes.js';
 import { MOST_BODY_BYTES } from './photo.js';
 
 const directory = z.object({ therapists: z.array(therapist) });
@@ -33,7 +33,7 @@ export const routes = (app, { services: { therapists } }) => {
     {
       schema: {
         summary: 'Read a therapist’s photo',
-        params: z.object({ id: uuid }),
+        params: byId,
         response: pictureOf('image/jpeg'),
       },
     },
