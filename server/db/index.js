@@ -18,8 +18,8 @@ import { openSqlite } from './sqlite.js';
  * @property {'sqlite' | 'postgres'} engine
  * @property {(columns: ColumnTypes, rows: Record<string, unknown>[]) => RawBuilder<unknown>} rowsOf
  *   Any number of rows as a subquery whose text never changes, to join on or insert from.
- * @property {(options?: { howeverLarge?: boolean }) => Promise<void>} scrub Clears deleted content
- *   out of the files in DATA_DIR. Fragments stay in a large file until `howeverLarge` is given.
+ * @property {(options?: { nightly?: boolean }) => Promise<void>} scrub Clears deleted content
+ *   out of the files in DATA_DIR. A large file keeps fragments until the next `nightly` call.
  * @property {() => Promise<void>} close
  */
 

@@ -5,6 +5,9 @@
 const LARGEST_REWRITTEN_AT_ONCE = 32 * 1024 * 1024;
 const RETRY_INTERVAL = 250;
 
+/** The header field that SQLite leaves to its application, so the debt outlasts a restart. */
+const REWRITE_OWED = 'user_version';
+
 /**
  * `secure_delete` zeroes a deleted row, but not the copies that it left when it moved between
  * pages. Only rewriting the file removes those.
@@ -38,11 +41,14 @@ export function scrubberOf(sqlite, db) {
       .catch(() => {});
   }
 
-  return ({ howeverLarge = false } = {}) =>
+  return ({ nightly = false } = {}) =>
     db.connection().execute(async () => {
-      const size = read('page_count') * read('page_size');
+      const isSmall = read('page_count') * read('page_size') <= LARGEST_REWRITTEN_AT_ONCE;
       try {
-        if (howeverLarge || size <= LARGEST_REWRITTEN_AT_ONCE) sqlite.exec('vacuum');
+        if (isSmall || (nightly && read(REWRITE_OWED))) {
+          sqlite.exec('vacuum');
+          sqlite.pragma(`${REWRITE_OWED} = 0`);
+        } else if (!nightly) sqlite.pragma(`${REWRITE_OWED} = 1`);
       } finally {
         emptyLog();
       }

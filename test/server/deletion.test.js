@@ -245,15 +245,26 @@ test('a read held during the deletion only delays the scrub', async (t) => {
   await eventually(() => filesHolding(server, [MARK]).length === 0);
 });
 
-test('the nightly scrub clears a file too large to rewrite during a request', async (t) => {
+test('a file too large to rewrite during a request is rewritten at night, if a deletion needs it', async (t) => {
   const server = await startServer();
   t.after(server.stop);
   const file = join(server.env.DATA_DIR, SQLITE_FILE);
   const ann = await server.signIn();
   const long = () => sampleChange('journal', { body: 'x'.repeat(10_000) });
   for (let round = 0; round < 35; round++) await ann.sync(Array.from({ length: 100 }, long));
+  /** Only a rewrite moves the schema's version here. */
+  async function isRewrittenAtNight() {
+    const version = async () => (await sql`pragma schema_version`.execute(server.db)).rows[0];
+    const before = await version();
+    await server.runJob('privacy.scrub');
+    return (await version()).schema_version > before.schema_version;
+  }
+  assert.equal(await isRewrittenAtNight(), false);
+  await accepted((await server.signIn()).delete('/v1/me'));
+  assert.deepEqual([await isRewrittenAtNight(), await isRewrittenAtNight()], [true, false]);
+
   await accepted(ann.delete('/v1/me'));
   assert.ok(statSync(file).size > 32 * 2 ** 20);
-  await server.runJob('privacy.scrub');
+  await (await server.addNode()).runJob('privacy.scrub');
   assert.ok(statSync(file).size < 8 * 2 ** 20);
 });

@@ -8,6 +8,6 @@ export const jobs = [
   {
     name: 'privacy.scrub',
     schedule: '40 9 * * *',
-    run: ({ scrub }) => scrub({ howeverLarge: true }),
+    run: ({ scrub }) => scrub({ nightly: true }),
   },
 ];
