@@ -43,14 +43,18 @@ export const warnsOfTolerance = (substanceKinds) => !isRuledOut(substanceKinds, 
  * Whether a reset or a "used" dates from the last three days. One that a wrong clock dated far
  * ahead does not count.
  * @param {readonly Pick<Relapse, 'newStartAt'>[]} relapses
- * @param {readonly Pick<Craving, 'occurredAt' | 'outcome'>[]} cravings
+ * @param {readonly Pick<Craving, 'occurredAt' | 'outcome'>[]} cravings Newest first.
  * @param {Instant} now
  */
 export function usedLately(relapses, cravings, now) {
   /** @param {string} instant */
-  const isRecent = (instant) => Math.abs(toMillis(now) - toMillis(instant)) < AFTER_USE_LASTS;
-  return (
-    relapses.some(({ newStartAt }) => isRecent(newStartAt)) ||
-    cravings.some(({ outcome, occurredAt }) => outcome === 'used' && isRecent(occurredAt))
-  );
+  const age = (instant) => toMillis(now) - toMillis(instant);
+  /** @param {string} instant */
+  const isRecent = (instant) => Math.abs(age(instant)) < AFTER_USE_LASTS;
+  // This is asked every second, so it reads no further back than it must.
+  for (const { outcome, occurredAt } of cravings) {
+    if (age(occurredAt) >= AFTER_USE_LASTS) break;
+    if (outcome === 'used' && isRecent(occurredAt)) return true;
+  }
+  return relapses.some(({ newStartAt }) => isRecent(newStartAt));
 }

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { common } from '../Strings/common.js';
+import { useBusy } from './useBusy.js';
 
 /**
  * @typedef {object} Refusal
@@ -37,10 +38,9 @@ export function useForm(initialValues, onSubmit) {
   const [values, setValues] = useState(initial);
   const [refusal, setRefusal] = useState(NO_REFUSAL);
   const [refusals, setRefusals] = useState(0);
-  const [busy, setBusy] = useState(false);
-  // Refs, because a second tap, or a submit straight after an edit, comes before the next render.
+  const { busy, during, isRunning } = useBusy();
+  // A ref, because a submit straight after an edit comes before the next render.
   const latest = useRef(values);
-  const submitting = useRef(false);
 
   /**
    * @template {keyof Values & string} Name
@@ -67,11 +67,10 @@ export function useForm(initialValues, onSubmit) {
   }
 
   /** Never rejects: it resolves to whether the values were accepted. */
-  async function submit() {
-    if (submitting.current) return false;
-    submitting.current = true;
-    setBusy(true);
-    setRefusal(NO_REFUSAL);
+  const submit = async () => !isRunning() && during(attempt());
+
+  async function attempt() {
+    if (refusals > 0) setRefusal(NO_REFUSAL);
     try {
       await onSubmit(latest.current);
       return true;
@@ -79,9 +78,6 @@ export function useForm(initialValues, onSubmit) {
       setRefusal(refusalOf(thrown, Object.keys(latest.current)));
       setRefusals((count) => count + 1);
       return false;
-    } finally {
-      submitting.current = false;
-      setBusy(false);
     }
   }
 

@@ -1,25 +1,17 @@
-import { useRef, useState } from 'react';
+import { useBusy } from './useBusy.js';
 
 /**
- * Ignores further calls while an earlier one's promise is unsettled. The guard is a ref because a
- * second tap can arrive before React has rendered the first.
+ * Ignores further calls while an earlier one's promise is unsettled.
  * @param {() => unknown} action
  * @returns {[run: () => void, busy: boolean]}
  */
 export function useOneAtATime(action) {
-  const running = useRef(false);
-  const [busy, setBusy] = useState(false);
+  const { busy, during, isRunning } = useBusy();
 
   function run() {
-    if (running.current) return;
+    if (isRunning()) return;
     const result = action();
-    if (!(result instanceof Promise)) return;
-    running.current = true;
-    setBusy(true);
-    void result.finally(() => {
-      running.current = false;
-      setBusy(false);
-    });
+    if (result instanceof Promise) void during(result);
   }
 
   return [run, busy];

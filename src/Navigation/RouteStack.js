@@ -6,13 +6,14 @@ import { useCover } from '../Components/Curtain.js';
 import { navigation as text } from '../Strings/navigation.js';
 import { useNavigationTheme } from '../Theme/index.js';
 import { AppHeader } from './AppHeader.js';
+import { cardOptions } from './coveredScreens';
 import { linkingFor } from './linking.js';
 import { screenLayout } from './screenLayout.js';
 
 /** @import { StackNavigationOptions } from '@react-navigation/stack' */
 /** @import { Route } from './routes/types.js' */
 
-// Also in a browser, where it takes covered screens out of the page and so out of the tab order.
+// Also in a browser, where it takes hidden tabs out of the page and so out of the tab order.
 enableScreens();
 
 const Stack = createStackNavigator();
@@ -20,7 +21,6 @@ const Stack = createStackNavigator();
 /** @type {StackNavigationOptions} */
 const SCREEN_OPTIONS = {
   headerMode: 'screen',
-  cardStyle: { flex: 1 },
   header: ({ options, route, navigation, back }) => (
     <AppHeader
       title={options.title ?? ''}
@@ -49,7 +49,13 @@ export function RouteStack({ routes, passing, afresh, children }) {
       initialState={afresh ? { routes: [{ name: routes[0].name }] } : undefined}
       documentTitle={{ formatter: (options) => text.pageTitle(cover?.title ?? options?.title) }}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
+      <Stack.Navigator
+        screenOptions={({ navigation }) => ({
+          ...SCREEN_OPTIONS,
+          ...cardOptions(!navigation.isFocused()),
+        })}
+        screenLayout={screenLayout}
+      >
         {routes.map(({ name, title, component }) => (
           <Stack.Screen
             key={name}

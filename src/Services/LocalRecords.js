@@ -7,11 +7,13 @@ import { stageEdit } from './stageEdit.js';
 import { StorageError } from './Storage.js';
 
 /** @import { RecordType } from '#core/records/types.js' */
-/** @import { SyncResponse } from '#core/sync/protocol.js' */
+/** @import { Change, SyncResponse } from '#core/sync/protocol.js' */
 /** @import { Device } from './Device.js' */
 /** @import { State } from './Replica.js' */
 /** @import { Answer, OutboxWrites } from './stageAnswer.js' */
 /** @import { Edit } from './stageEdit.js' */
+
+/** @typedef {{ type: RecordType, id?: string }} Changed With no id, any record of the type. */
 
 /**
  * Every change to an account's stored records. Each is one atomic write, made while no other tab
@@ -23,7 +25,7 @@ export class LocalRecords {
   /** Set while memory may be ahead of storage. */
   stale = true;
 
-  /** @type {(types: readonly RecordType[]) => void} */
+  /** @type {(changed: Changed[]) => void} */
   onChange = () => {};
 
   /**
@@ -49,7 +51,7 @@ export class LocalRecords {
         if (this.replica.logsLoaded) await replica.loadLogs();
         this.replica = replica;
         this.stale = false;
-        this.onChange(RECORD_TYPES);
+        this.onChange(RECORD_TYPES.map((type) => ({ type })));
       }
       return work();
     });
@@ -73,7 +75,7 @@ export class LocalRecords {
   async needLogs() {
     if (this.replica.logsLoaded) return;
     await this.replica.loadLogs();
-    this.onChange(LOG_TYPES);
+    this.onChange(LOG_TYPES.map((type) => ({ type })));
   }
 
   /**
@@ -142,7 +144,7 @@ export class LocalRecords {
       const pulled = response.changes.filter(({ type }) => isRecordType(type));
       for (const { type, record } of pulled) replica.synced[type].put(record, pages);
       settleAnswers(replica, answers, outbox);
-      await this.commit(outbox, { pages, state, types: pulled.map(({ type }) => type) });
+      await this.commit(outbox, { pages, state, pulled });
       this.stale = false;
       return true;
     });
@@ -150,7 +152,7 @@ export class LocalRecords {
 
   /**
    * @param {OutboxWrites} outbox
-   * @param {{ pages?: object, state?: Partial<State>, types?: RecordType[] }} [pull]
+   * @param {{ pages?: object, state?: Partial<State>, pulled?: Change[] }} [pull]
    */
   async commit(outbox, pull = {}) {
     const { replica } = this;
@@ -162,14 +164,14 @@ export class LocalRecords {
     });
 
     replica.state = state;
-    const types = new Set(pull.types);
+    const changes = [...(pull.pulled ?? [])];
     for (const [key, change] of outbox) {
-      const type = (change ?? replica.outbox.get(key))?.type;
-      if (type) types.add(type);
+      const touched = change ?? replica.outbox.get(key);
+      if (touched) changes.push(touched);
       if (change) replica.outbox.set(key, change);
       else replica.outbox.delete(key);
     }
     this.device.platform.windows.announce('records');
-    this.onChange([...types]);
+    this.onChange(changes.map(({ type, record }) => ({ type, id: record.id })));
   }
 }

@@ -13,6 +13,9 @@ export class Repeater {
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   timer;
 
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  asked;
+
   /**
    * @param {() => Promise<void>} job
    * @param {object} options
@@ -30,6 +33,17 @@ export class Repeater {
     this.askedAgain = true;
     this.running ??= this.runWhileAsked();
     return this.running;
+  }
+
+  /**
+   * Makes sure that a run begins within this time.
+   * @param {number} pause
+   */
+  runAfter(pause) {
+    this.asked ??= setTimeout(() => {
+      this.asked = undefined;
+      void this.run();
+    }, pause);
   }
 
   async runWhileAsked() {
@@ -62,6 +76,7 @@ export class Repeater {
 
   stop() {
     this.stopped = true;
+    clearTimeout(this.asked);
     clearTimeout(this.timer);
   }
 }

@@ -78,7 +78,7 @@ export class BadgeStore {
     const { records, sobriety, checkIn, clock } = this.stores;
     if (!records.pulled) return [];
     const milestones = milestonesReached(sobriety.runs, clock.tick);
-    const streaks = engagementReached(checkIn.streaks?.longest ?? 0);
+    const streaks = engagementReached(checkIn.streaks.longest);
     return this.unearned([...milestones, ...streaks.map((badge) => ({ badge, earnedAt: null }))]);
   }
 

@@ -1,9 +1,9 @@
 import {
-  computed,
+  action,
+  autorun,
   computedStruct,
   makeAutoObservable,
-  observableRef,
-  reaction,
+  observableStruct,
   runInAction,
 } from 'mobx';
 import { LOG_TYPES, timeOf } from '#core/records/types.js';
@@ -11,60 +11,63 @@ import { checkInStatus, streaksOf } from '#core/streaks.js';
 import { dayNumber } from '#core/time.js';
 
 /** @import { SyncedRecord } from '#core/records/types.js' */
-/** @import { Streak } from '#core/streaks.js' */
 /** @import { AccountStores } from './AccountStores.js' */
 
-const COPY = 'streak';
+/** @typedef {ReturnType<typeof streaksOf>} Streaks */
+
+const COPY = 'streaks';
+
+/** Counting years of days can wait until the screen has shown the log that was just saved. */
+const RECOUNT_DELAY = 150;
 
 /** Whether today has a log, and how many days in a row have. */
 export class CheckInStore {
   /**
-   * The latest streak as last worked out, so that Home need not wait for years of logs.
-   * @type {Streak | null}
+   * As last counted, which at launch is a stored copy, so that Home need not wait for the logs.
+   * @type {Streaks}
    */
-  remembered = null;
+  streaks = { latest: null, longest: 0 };
 
   /** @param {AccountStores} stores */
   constructor(stores) {
     this.stores = stores;
-    this.daysByType = LOG_TYPES.map((type) =>
-      computed(() => {
-        const logs = /** @type {readonly SyncedRecord[]} */ (stores.records.list(type));
-        return new Set(logs.map((log) => dayNumber(timeOf(type, log), String(log.timezone))));
-      }),
-    );
     makeAutoObservable(this, {
       stores: false,
-      daysByType: false,
-      remembered: observableRef,
-      streaks: computedStruct,
+      recount: false,
+      adopt: action,
+      streaks: observableStruct,
       status: computedStruct,
     });
 
     stores.onOpen(async () => {
-      /** @type {Streak | undefined} */
-      const remembered = await stores.cache.get(COPY);
-      runInAction(() => (this.remembered = remembered ?? null));
+      /** @type {Streaks | undefined} */
+      const copy = await stores.cache.get(COPY);
+      runInAction(() => (this.streaks = copy ?? this.streaks));
     });
-    stores.onClose(
-      reaction(
-        () => this.streaks,
-        // The logs are the record. This copy only shortens the next launch.
-        (streaks) => void stores.cache.set(COPY, streaks?.latest ?? null).catch(() => {}),
-      ),
-    );
-  }
-
-  /** Null until the logs are loaded. A day that has not come yet, anywhere, is left out. */
-  get streaks() {
-    if (!this.stores.records.logsLoaded) return null;
-    const days = this.daysByType.flatMap((set) => [...set.get()]);
-    const latestDay = this.stores.clock.today + 1;
-    return streaksOf(days.filter((day) => day <= latestDay));
+    stores.onClose(autorun(() => this.recount(), { delay: RECOUNT_DELAY }));
   }
 
   get status() {
-    const latest = this.streaks ? this.streaks.latest : this.remembered;
-    return checkInStatus(latest, this.stores.clock.today);
+    return checkInStatus(this.streaks.latest, this.stores.clock.today);
+  }
+
+  /** A day that has not come yet, anywhere, is left out. */
+  recount() {
+    const { records, clock } = this.stores;
+    if (!records.logsLoaded) return;
+    const latestDay = clock.today + 1;
+    const days = LOG_TYPES.flatMap((type) => {
+      const logs = /** @type {readonly SyncedRecord[]} */ (records.list(type));
+      return logs.map((log) => dayNumber(timeOf(type, log), String(log.timezone)));
+    });
+    this.adopt(streaksOf(days.filter((day) => day <= latestDay)));
+  }
+
+  /** @param {Streaks} streaks */
+  adopt(streaks) {
+    const before = this.streaks;
+    this.streaks = streaks;
+    // The logs are the record. The copy only shortens the next launch.
+    if (this.streaks !== before) this.stores.cache.set(COPY, streaks).catch(() => {});
   }
 }

@@ -1,21 +1,13 @@
-import { computed, createAtom, makeAutoObservable, observableRef, runInAction } from 'mobx';
-import { RECORD_TYPES, timeOf } from '#core/records/types.js';
+import { computedStruct, makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { RECORD_TYPES } from '#core/records/types.js';
 import { toIso } from '#core/time.js';
+import { RecordList } from './RecordList.js';
 
 /** @import { Records, RecordType, SyncedRecord } from '#core/records/types.js' */
+/** @import { Changed } from '../Services/LocalRecords.js' */
 /** @import { Pending } from '../Services/Replica.js' */
 /** @import { Edit } from '../Services/stageEdit.js' */
 /** @import { AccountStores } from './AccountStores.js' */
-
-/**
- * @template T
- * @param {(type: RecordType) => T} make
- */
-function perType(make) {
-  return /** @type {Record<RecordType, T>} */ (
-    Object.fromEntries(RECORD_TYPES.map((type) => [type, make(type)]))
-  );
-}
 
 /** The person's synced records, as screens read and write them. It works the same offline. */
 export class RecordStore {
@@ -32,47 +24,29 @@ export class RecordStore {
   constructor(stores) {
     this.stores = stores;
     this.local = stores.account.local;
-    this.atoms = perType((type) => createAtom(type));
-    this.lists = perType((type) => computed(() => this.newestFirst(type)));
+    this.lists = /** @type {Record<RecordType, RecordList>} */ (
+      Object.fromEntries(RECORD_TYPES.map((type) => [type, new RecordList(this.local, type)]))
+    );
     makeAutoObservable(this, {
       stores: false,
       local: false,
-      atoms: false,
       lists: false,
       unsent: observableRef,
+      refused: computedStruct,
     });
-    this.local.onChange = (types) => this.follow(types);
+    this.local.onChange = (changed) => this.follow(changed);
   }
 
-  /** @param {readonly RecordType[]} types */
-  follow(types) {
+  /** @param {Changed[]} changed */
+  follow(changed) {
     const { state, logsLoaded, outbox } = this.local.replica;
     runInAction(() => {
       this.pulled = state.pulled;
       this.logsLoaded = logsLoaded;
       this.unsent = [...outbox.values()];
-      for (const type of types) this.atoms[type].reportChanged();
+      for (const { type, id } of changed) this.lists[type].noteChange(id);
       this.stores.clock.advance();
     });
-  }
-
-  /** @param {RecordType} type */
-  newestFirst(type) {
-    return this.all(type)
-      .filter((record) => !record.deletedAt)
-      .sort((a, b) => {
-        const [first, second] = [timeOf(type, a), timeOf(type, b)];
-        return (first === second ? a.id < b.id : first < second) ? 1 : -1;
-      });
-  }
-
-  /**
-   * Every record of a type, deleted ones too, in no set order.
-   * @param {RecordType} type
-   */
-  all(type) {
-    this.atoms[type].reportObserved();
-    return this.local.replica.all(type);
   }
 
   /**
@@ -81,7 +55,9 @@ export class RecordStore {
    * @param {T} type
    */
   list(type) {
-    return /** @type {readonly Records[T][]} */ (/** @type {unknown} */ (this.lists[type].get()));
+    return /** @type {readonly Records[T][]} */ (
+      /** @type {unknown} */ (this.lists[type].newestFirst())
+    );
   }
 
   /**
@@ -90,9 +66,7 @@ export class RecordStore {
    * @param {string} id
    */
   get(type, id) {
-    this.atoms[type].reportObserved();
-    const record = this.local.replica.find(type, id);
-    return /** @type {Records[T] | undefined} */ (record?.deletedAt ? undefined : record);
+    return /** @type {Records[T] | undefined} */ (this.lists[type].find(id));
   }
 
   /**
@@ -127,7 +101,7 @@ export class RecordStore {
    */
   async saveAll(edits) {
     const records = await this.local.save(edits);
-    void this.stores.sync.now();
+    this.stores.sync.soon();
     return records;
   }
 

@@ -8,6 +8,9 @@ import { StorageError } from '../Services/Storage.js';
 /** How soon an open app sees what the person did on another device. */
 const POLL_INTERVAL = 10_000;
 
+/** Time for the screen to show a save before its upload competes with it. */
+const AFTER_SAVE = 200;
+
 /** Keeps the device and the server in step, and says how that is going. */
 export class SyncStore {
   /**
@@ -47,6 +50,10 @@ export class SyncStore {
   /** Loads any logs not yet in memory, then syncs. It never rejects; see `error`. */
   now() {
     return this.repeater.run();
+  }
+
+  soon() {
+    this.repeater.runAfter(AFTER_SAVE);
   }
 
   /**

@@ -40,10 +40,11 @@ test('acceptance check 5: undo within five seconds brings an entry back unchange
 
   await remove.click();
   await expect(page.getByText('Your journal is empty')).toBeVisible();
-  await expect.poll(() => bodies(person)).toEqual([]);
   await page.clock.runFor(4900);
+  await expect.poll(() => bodies(person)).toEqual([]);
   await button(page, 'Undo').click();
   await expect(row(page, 'Ordered tea.')).toBeVisible();
+  await page.clock.runFor(1000);
   await expect.poll(() => person.records('journal')).toMatchObject([before]);
 
   await remove.click();

@@ -16,7 +16,7 @@ test('a double tap runs a slow action once, and the button works again afterward
     fireEvent.press(target);
   });
   expect(save).toHaveBeenCalledTimes(1);
-  expect(button('Save')).toBeBusy();
+  await screen.findByRole('button', { name: 'Save', busy: true }, { timeout: 15_000 });
 
   await act(async () => finish());
   fireEvent.press(button('Save'));

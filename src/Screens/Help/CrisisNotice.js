@@ -17,7 +17,7 @@ const TYPING_PAUSE_MS = 300;
 function useCrisisKind(text) {
   const [kind, setKind] = useState(/** @type {CrisisKind | null} */ (null));
   useEffect(() => {
-    const read = () => setKind((text && detectCrisis(text)?.kind) || null);
+    const read = () => setKind(detectCrisis(text)?.kind ?? null);
     const timer = setTimeout(read, TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [text]);
