@@ -27,7 +27,7 @@ onEachDatabase(({ engine, startServer }) => {
     t.after(storage.remove);
     const runs = await Promise.all([1, 2, 3].map(() => sobriety(['admin', 'log'], storage.env)));
     assert.deepEqual(
-      runs.map(({ code, stderr }) => stderr || code),
+      runs.map(({ code, stderr }) => (code === 0 ? code : stderr)),
       [0, 0, 0],
     );
   });
