@@ -163,6 +163,40 @@ onEachDatabase(({ startServer, engine }) => {
     assert.deepEqual(await tablesHolding(server, [MARK]), []);
   });
 
+  test('a request under way as its account is deleted is never a 500, and stores nothing', async (t) => {
+    const server = await startServer();
+    const { accounts } = server.services;
+    const { client, counsellor } = await conversation(server);
+    const room = await newRoom(server);
+    const post = await counsellor.say(room, 'Hello');
+    const { code } = await accepted(client.post('/v1/supporter-links', {}));
+    const { record } = sampleChange('journal', { body: MARK });
+    const requests = [
+      ['recovery', 'PATCH', '/v1/me', { displayName: MARK }],
+      ['recovery', 'POST', '/v1/sync', { changes: [{ type: 'journal', record }] }],
+      ['recovery', 'POST', '/v1/journal-entries', record],
+      ['recovery', 'POST', '/v1/supporter-links', { sharedName: MARK }],
+      ['supporter', 'POST', '/v1/supporter-links/redeem', { code }],
+      ['recovery', 'POST', '/v1/rooms', { therapistId: counsellor.id }],
+      ['recovery', 'POST', `/v1/rooms/${room}/read`, { seq: 1 }],
+      ['recovery', 'POST', `/v1/messages/${post.id}/reports`, { reason: MARK }],
+      ['recovery', 'PUT', `/v1/blocks/${counsellor.id}`],
+      ['therapist', 'PUT', OWN_PROFILE, { ...sampleProfile, bio: MARK }],
+    ];
+    const authenticate = accounts.sessions.authenticate.bind(accounts.sessions);
+    t.mock.method(accounts.sessions, 'authenticate', async (token) => {
+      const session = await authenticate(token);
+      await accounts.erase(session.user.id);
+      return session;
+    });
+    for (const [role, ...request] of requests) {
+      const ann = await server.signIn(undefined, { role });
+      const { status } = await ann.request(...request);
+      assert.ok([401, 403, 409].includes(status), `${request[1]} answered ${status}`);
+      assert.deepEqual(await tablesHolding(server, [MARK, ann.user.id]), [], request[1]);
+    }
+  });
+
   test('every session and socket ends, and a device that was offline brings nothing back', async () => {
     const server = await startServer();
     const ann = await server.signIn('ann@example.com');
