@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import pg from 'pg';
+import { RECORD_TYPES } from '#core/records/types.js';
+import { SQLITE_FILE } from '../../server/db/sqlite.js';
+import { releases } from '../support/fixtures.js';
+import { createStorage, startServer } from '../support/server.js';
+import { byId, SimulatedDevice } from '../support/simulatedDevice.js';
+
+/** A later release may add fields to an answer. This leaves only those that were there before. */
+function shapedLike(before, now) {
+  if (Array.isArray(now)) return now.map((item, at) => shapedLike(before?.[at], item));
+  if (!before || !now || typeof before !== 'object') return now;
+  return Object.fromEntries(
+    Object.keys(before).map((key) => [key, shapedLike(before[key], now[key])]),
+  );
+}
+
+async function serveStored(t, release, engine) {
+  const storage = await createStorage(engine);
+  if (engine === 'sqlite') {
+    writeFileSync(join(storage.env.DATA_DIR, SQLITE_FILE), release.read('server.sqlite'));
+  } else {
+    const client = new pg.Client(storage.env.DATABASE_URL);
+    await client.connect();
+    await client.query(String(release.read('server.sql'))).finally(() => client.end());
+  }
+  const server = await startServer({ settings: storage.env });
+  t.after(() => server.stop().then(storage.remove));
+  server.clock.set(release.recordedAt);
+  return server;
+}
+
+for (const release of releases()) {
+  for (const engine of ['sqlite', 'postgres']) {
+    test(`a ${engine} database from release ${release.version} opens whole`, async (t) => {
+      const server = await serveStored(t, release, engine);
+      assert.ok(release.answers.length > 0);
+      for (const { token, path, body } of release.answers) {
+        assert.deepEqual(shapedLike(body, (await server.client(token).get(path)).body), body, path);
+      }
+    });
+  }
+
+  test(`a device from release ${release.version} has every record, and sends what it had not`, async (t) => {
+    const server = await serveStored(t, release, 'sqlite');
+    const { stored, secrets } = release.device;
+    const device = new SimulatedDevice(server, new Map(Object.entries(stored)));
+    device.keychain = new Map(Object.entries(secrets));
+    await device.launch();
+    const held = {};
+    for (const type of RECORD_TYPES) held[type] = await device.list(type);
+    assert.ok(held.journal.some(({ body }) => body === release.typed.entry));
+
+    await device.sync();
+    for (const type of RECORD_TYPES) {
+      const onServer = await server.services.sync.list(device.account.session.user.id, type);
+      assert.ok(onServer.length > 0, type);
+      assert.deepEqual(held[type], byId(onServer));
+    }
+  });
+}
