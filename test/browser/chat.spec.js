@@ -3,6 +3,7 @@ import { expect, expectAccessible, test } from '../support/browser.js';
 import { SAMPLE_THERAPIST } from '../support/chat.js';
 import { press } from '../support/page.js';
 import { connectSocket } from '../support/serverClient.js';
+import { verifiedTherapist } from '../support/therapists.js';
 
 const NOT_SENT = /Not sent – tap to retry/;
 const member = (displayName) => ({ displayName, acceptsRoomRules: true });
@@ -32,13 +33,6 @@ async function say(server, person, roomId, ...texts) {
   }
   socket.close();
   return ack.message;
-}
-
-async function verifiedTherapist(server, signUp) {
-  const therapist = await signUp({ role: 'therapist' });
-  await therapist.call('PUT', '/v1/me/therapist-profile', SAMPLE_THERAPIST);
-  await server.admin('therapists', 'verify', therapist.email);
-  return therapist;
 }
 
 test('acceptance check 9: a message sent while the server is unreachable is delivered once', async ({
@@ -212,7 +206,7 @@ test('a therapist answers from the inbox, and a lapse of premium is explained to
   signUp,
   openApp,
 }) => {
-  const therapist = await verifiedTherapist(server, signUp);
+  const therapist = await verifiedTherapist({ signUp, server }, SAMPLE_THERAPIST);
   const ann = await signUp(member('Sample Ann'));
   await server.admin('premium', 'grant', ann.email);
   const { id } = await ann.call('POST', '/v1/rooms', { therapistId: therapist.user.id });

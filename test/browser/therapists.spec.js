@@ -1,13 +1,6 @@
 import { expect, expectAccessible, test } from '../support/browser.js';
 import { button } from '../support/page.js';
-import { OWN_PROFILE, samplePicture, sampleProfile } from '../support/therapists.js';
-
-async function verifiedTherapist({ signUp, server }, changes) {
-  const person = await signUp({ role: 'therapist' });
-  await person.call('PUT', OWN_PROFILE, { ...sampleProfile, ...changes });
-  await server.admin('therapists', 'verify', person.email);
-  return person;
-}
+import { samplePicture, sampleProfile, verifiedTherapist } from '../support/therapists.js';
 
 async function openTherapists(page) {
   await page.getByRole('tab', { name: /^Chat/ }).click();

@@ -17,3 +17,11 @@ export function samplePicture(width = 800, height = 600) {
     { input: block(width / 2, 'red'), left: 0, top: 0 },
   ]);
 }
+
+/** Signs a therapist up in a browser test, and has staff verify them. */
+export async function verifiedTherapist({ signUp, server }, changes) {
+  const person = await signUp({ role: 'therapist' });
+  await person.call('PUT', OWN_PROFILE, { ...sampleProfile, ...changes });
+  await server.admin('therapists', 'verify', person.email);
+  return person;
+}

@@ -2,12 +2,12 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import { observer } from 'mobx-react';
 import { Banner } from '../../Components/Banner.js';
 import { Button } from '../../Components/Button.js';
+import { ListTop } from '../../Components/ListTop.js';
 import { Row } from '../../Components/Row.js';
 import { useStores } from '../../Stores/context.js';
 import { cravings as strings } from '../../Strings/cravings.js';
 import { AfterUseNotice } from '../Help/AfterUseNotice.js';
 import { CrisisNotice } from '../Help/CrisisNotice.js';
-import { ListTop } from '../Logs/ListTop.js';
 import { useAppNavigation } from '../navigation.js';
 
 const text = strings.afterUse;

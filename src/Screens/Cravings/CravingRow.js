@@ -1,8 +1,8 @@
 import { memo } from 'react';
+import { LogRow } from '../../Components/LogRow.js';
 import { Text } from '../../Components/Text.js';
 import { cravings as text } from '../../Strings/cravings.js';
 import { LogCaption } from '../Logs/LogCaption.js';
-import { LogRow } from '../Logs/LogRow.js';
 import { useAppNavigation } from '../navigation.js';
 
 export const CravingRow = memo(

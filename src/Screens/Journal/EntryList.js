@@ -4,9 +4,9 @@ import { useCallback, useRef } from 'react';
 import { View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 import { Icon } from '../../Components/Icon.js';
+import { LOG_LIST } from '../../Components/useLogList.js';
 import { useStores } from '../../Stores/context.js';
 import { makeStyles, radius, space } from '../../Theme/index.js';
-import { LOG_LIST } from '../Logs/useLogList.js';
 import { useAppNavigation } from '../navigation.js';
 import { EntryRow } from './EntryRow.js';
 

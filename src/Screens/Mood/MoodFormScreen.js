@@ -1,14 +1,14 @@
 import { detectCrisis } from '#core/index.js';
+import { DeleteButton } from '../../Components/DeleteButton.js';
 import { LeaveGuard } from '../../Components/LeaveGuard.js';
+import { SaveBar } from '../../Components/SaveBar.js';
 import { Screen } from '../../Components/Screen.js';
 import { useForm } from '../../Components/useForm.js';
 import { useStores } from '../../Stores/context.js';
 import { logs } from '../../Strings/logs.js';
 import { mood as text } from '../../Strings/mood.js';
 import { CrisisNotice } from '../Help/CrisisNotice.js';
-import { DeleteButton } from '../Logs/DeleteButton.js';
 import { Opened } from '../Logs/Opened.js';
-import { SaveBar } from '../Logs/SaveBar.js';
 import { WhenField } from '../Logs/WhenField.js';
 import { useAppNavigation } from '../navigation.js';
 import { MoodFields } from './MoodFields.js';

@@ -2,13 +2,13 @@ import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 import { observer } from 'mobx-react';
 import { FlatList } from 'react-native';
 import { EmptyState } from '../../Components/EmptyState.js';
+import { ListTop } from '../../Components/ListTop.js';
 import { Screen } from '../../Components/Screen.js';
+import { LOG_LIST, useLogList } from '../../Components/useLogList.js';
 import { useStores } from '../../Stores/context.js';
 import { mood as text } from '../../Strings/mood.js';
 import { CrisisNotice } from '../Help/CrisisNotice.js';
-import { ListTop } from '../Logs/ListTop.js';
 import { LogToast } from '../Logs/LogToast.js';
-import { LOG_LIST, useLogList } from '../Logs/useLogList.js';
 import { WhenLoaded } from '../Logs/WhenLoaded.js';
 import { MoodRow } from './MoodRow.js';
 

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react';
+import { LogRow } from '../../Components/LogRow.js';
 import { useStores } from '../../Stores/context.js';
 import { mood as text } from '../../Strings/mood.js';
 import { LogCaption } from '../Logs/LogCaption.js';
-import { LogRow } from '../Logs/LogRow.js';
 import { useAppNavigation } from '../navigation.js';
 
 export const MoodRow = observer(

@@ -2,11 +2,11 @@ import { observer } from 'mobx-react';
 import { toIso } from '#core/time.js';
 import { ValidationError } from '#core/validation.js';
 import { useUnloadWarning } from '../../Components/controls/useUnloadWarning';
+import { SaveBar } from '../../Components/SaveBar.js';
 import { useForm } from '../../Components/useForm.js';
 import { useStores } from '../../Stores/context.js';
 import { mood as text } from '../../Strings/mood.js';
 import { CrisisNotice } from '../Help/CrisisNotice.js';
-import { SaveBar } from '../Logs/SaveBar.js';
 import { MoodFields } from './MoodFields.js';
 
 const BLANK = { emotionId: '', intensity: 3, why: '' };

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { detectCrisis } from '#core/index.js';
-import { virtualList } from '../../Components/controls/virtualList';
-import { space } from '../../Theme/index.js';
+import { virtualList } from './controls/virtualList';
+import { space } from '../Theme/index.js';
 
 /** @import { FlatList } from 'react-native' */
 

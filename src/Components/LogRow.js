@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Card } from '../../Components/Card.js';
-import { Row } from '../../Components/Row.js';
-import { Text } from '../../Components/Text.js';
-import { makeStyles, radius, scaled, size, space } from '../../Theme/index.js';
+import { Card } from './Card.js';
+import { Row } from './Row.js';
+import { Text } from './Text.js';
+import { makeStyles, radius, scaled, size, space } from '../Theme/index.js';
 
 /**
  * A craving or a mood in a list, led by its intensity.

@@ -1,5 +1,5 @@
-import { Banner } from '../../Components/Banner.js';
-import { Button } from '../../Components/Button.js';
+import { Banner } from './Banner.js';
+import { Button } from './Button.js';
 
 /**
  * A failed save is told beside its button, where the person is looking.

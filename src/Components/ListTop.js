@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../Theme/index.js';
+import { space } from '../Theme/index.js';
 
 /**
  * What stands above a list's rows. The last gap is its margin, so it takes no room while empty.
