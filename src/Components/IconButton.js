@@ -10,11 +10,10 @@ import { useOneAtATime } from './useOneAtATime.js';
  *   onPress: () => unknown,
  *   kind?: 'quiet' | 'primary',
  *   tone?: import('./Text.js').Tone,
- *   disabled?: boolean,
  *   style?: import('react-native').StyleProp<import('react-native').ViewStyle>,
  * }} props
  */
-export function IconButton({ icon, label, onPress, kind, tone = 'muted', disabled, style }) {
+export function IconButton({ icon, label, onPress, kind, tone = 'muted', style }) {
   const styles = useStyles();
   const [press, busy] = useOneAtATime(onPress);
   const filled = kind === 'primary';
@@ -22,7 +21,6 @@ export function IconButton({ icon, label, onPress, kind, tone = 'muted', disable
     <Touchable
       aria-label={label}
       aria-busy={busy}
-      disabled={disabled}
       onPress={press}
       style={[styles.button, filled && styles.filled, style]}
     >

@@ -6,11 +6,10 @@ import { radius, space, useTheme } from '../Theme/index.js';
  * @param {{
  *   progress: number,
  *   label: string,
- *   color?: string,
  *   style?: import('react-native').StyleProp<import('react-native').ViewStyle>,
  * }} props `progress` runs from 0 to 1; `label` is for screen readers.
  */
-export function ProgressBar({ progress, label, color, style }) {
+export function ProgressBar({ progress, label, style }) {
   const { colors } = useTheme();
   const share = Math.min(Math.max(progress, 0), 1);
   return (
@@ -30,7 +29,7 @@ export function ProgressBar({ progress, label, color, style }) {
         height={space.sm}
         borderWidth={0}
         borderRadius={radius.sm}
-        color={color ?? colors.primary}
+        color={colors.primary}
         unfilledColor={colors.soft}
       />
     </View>

@@ -10,20 +10,18 @@ import { Touchable } from './Touchable.js';
  * @param {import('./Field.js').FieldProps & {
  *   value: boolean,
  *   onChange: (value: boolean) => unknown,
- *   disabled?: boolean,
  * }} props
  */
-export function SwitchField({ value, onChange, disabled, ...field }) {
+export function SwitchField({ value, onChange, ...field }) {
   return (
     <Field {...field} hideLabel style={styles.field}>
       {(described) => (
         <Touchable
           role="switch"
           aria-checked={value}
-          disabled={disabled}
           onPress={() => onChange(!value)}
           style={styles.row}
-          {...optionProps(!disabled)}
+          {...optionProps(true)}
           {...described}
         >
           <Text variant="subheading">{field.label}</Text>

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { countCharacters } from '#core/text.js';
 import { common } from '../Strings/common.js';
@@ -15,16 +15,14 @@ const LINE_HEIGHT = 22;
 const COUNT_SHOWS_FROM = 0.75;
 
 /**
- * A multiline field grows with its text from `rows` lines, or with `fill` takes all the room left.
+ * A multiline field grows with its text from `rows` lines.
  * `limit` shows a count as the text nears it, and never cuts the text.
  * @param {import('./Field.js').FieldProps & Omit<TextInputProps, 'value' | 'onChange'> & {
  *   value: string | null | undefined,
  *   onChange: (value: string) => void,
  *   limit?: number,
  *   rows?: number,
- *   fill?: boolean,
  *   containerStyle?: StyleProp<ViewStyle>,
- *   ref?: import('react').Ref<TextInput>,
  * }} props
  */
 export function TextField({
@@ -38,27 +36,20 @@ export function TextField({
   limit,
   multiline,
   rows = 3,
-  fill,
   style,
   containerStyle,
-  ref,
   ...rest
 }) {
   const inputStyles = useInputStyles();
   const { colors } = useTheme();
   const input = useRef(/** @type {TextInput | null} */ (null));
-  useImperativeHandle(ref, () => /** @type {TextInput} */ (input.current), []);
   useEffect(() => {
     if (focusRequest) input.current?.focus();
   }, [focusRequest]);
 
   const text = value ?? '';
-  const grows = multiline && !fill;
   return (
-    <Field
-      {...{ label, hideLabel, hint, error, focusRequest }}
-      style={[fill && styles.fill, containerStyle]}
-    >
+    <Field {...{ label, hideLabel, hint, error, focusRequest }} style={containerStyle}>
       {(described) => (
         <>
           <TextInput
@@ -69,7 +60,7 @@ export function TextField({
             multiline={multiline}
             placeholderTextColor={colors.muted}
             cursorColor={colors.primary}
-            {...(grows ? growing : null)}
+            {...(multiline ? growing : null)}
             {...described}
             {...rest}
             style={[
@@ -78,8 +69,7 @@ export function TextField({
               multiline && styles.multiline,
               multiline &&
                 rows > 1 && { minHeight: scaled(size.control + (rows - 1) * LINE_HEIGHT) },
-              grows && growing.style,
-              fill && styles.fill,
+              multiline && growing.style,
               error ? inputStyles.invalid : null,
               style,
             ]}
@@ -102,7 +92,4 @@ function Count({ count, limit }) {
   );
 }
 
-const styles = StyleSheet.create({
-  multiline: { textAlignVertical: 'top' },
-  fill: { flexGrow: 1, flexShrink: 1 },
-});
+const styles = StyleSheet.create({ multiline: { textAlignVertical: 'top' } });

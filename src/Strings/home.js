@@ -11,7 +11,10 @@ export const home = {
   /** @param {number} count */
   dayUnit: (count) => nounFor(count, 'day'),
   /** @param {{ hours: number, minutes: number }} time */
-  firstDay: (time) => `${hours(time.hours)}, ${minutes(time.minutes)}`,
+  firstDay(time) {
+    if (time.hours > 0) return `${hours(time.hours)}, ${minutes(time.minutes)}`;
+    return time.minutes > 0 ? minutes(time.minutes) : 'Just started';
+  },
   /** @param {string} when */
   since: (when) => `since ${when}`,
   days,

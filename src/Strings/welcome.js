@@ -14,7 +14,7 @@ export const welcome = {
     account_deleted: 'Your account has been deleted. Take care of yourself.',
   },
   code: {
-    title: 'Check your e-mail',
+    title: 'Signing in',
     /** @param {string} email */
     sentTo: (email) => `We sent a 6-digit code to ${email}. It works for 10 minutes.`,
     label: 'Code',

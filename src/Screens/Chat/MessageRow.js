@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { observer } from 'mobx-react';
@@ -48,10 +49,12 @@ function Byline({ message: { senderName, fromTherapist }, own, time }) {
 /** @param {{ kind: CrisisKind }} props */
 function WorriedLink({ kind }) {
   const [open, setOpen] = useState(false);
+  // The card can open another screen, which the dialog would cover.
+  const focused = useIsFocused();
   return (
     <Row>
       <Link small title={text.worried.title} onPress={() => setOpen(true)} />
-      <Dialog visible={open} title={text.worried.title} onClose={() => setOpen(false)}>
+      <Dialog visible={open && focused} title={text.worried.title} onClose={() => setOpen(false)}>
         <Text>{text.worried.message}</Text>
         <CrisisNotice kind={kind} />
       </Dialog>

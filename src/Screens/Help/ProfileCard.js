@@ -3,6 +3,7 @@ import { Banner } from '../../Components/Banner.js';
 import { Button } from '../../Components/Button.js';
 import { Card } from '../../Components/Card.js';
 import { Dialog } from '../../Components/Dialog.js';
+import { LeaveGuard } from '../../Components/LeaveGuard.js';
 import { Row } from '../../Components/Row.js';
 import { Text } from '../../Components/Text.js';
 import { useForm } from '../../Components/useForm.js';
@@ -66,6 +67,7 @@ export function ProfileCard({ text, saved, onSave, renderFields, children }) {
         <Banner tone="danger" message={form.error} />
         <Button title={common.save} onPress={form.submit} />
       </Dialog>
+      <LeaveGuard unsaved={form.dirty} />
     </Card>
   );
 }
