@@ -63,7 +63,14 @@ function FigureList({ figures }) {
   return (
     <View role="list">
       {figures.map(({ label, value }) => (
-        <Row key={label} accessible role="listitem" justify="space-between" style={styles.figure}>
+        <Row
+          key={label}
+          accessible
+          role="listitem"
+          justify="space-between"
+          wrap
+          style={styles.figure}
+        >
           <Text variant="small" tone="muted">
             {label}
           </Text>
