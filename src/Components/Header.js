@@ -33,7 +33,7 @@ export function Header({ title, onBack, large, children }) {
               style={styles.back}
             />
           )}
-          <Text variant={large ? 'title' : 'heading'} level={1}>
+          <Text variant={large ? 'title' : 'heading'} level={1} numberOfLines={3}>
             {title}
           </Text>
         </Row>

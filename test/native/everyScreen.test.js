@@ -61,6 +61,17 @@ async function see(words) {
   expect(complaints.filter((complaint) => !LIBRARY_NOTICE.test(complaint))).toEqual([]);
 }
 
+test('a help line’s button says what to dial on a device that cannot call', async () => {
+  const alert = jest.spyOn(Alert, 'alert');
+  Linking.openURL.mockRejectedValueOnce(new Error('No activity found to handle the intent'));
+  await signIn(null);
+  await launch('/help', 'Talk to someone now');
+  fireEvent.press(screen.getByRole('link', { name: 'Call 988' }));
+  await waitFor(() =>
+    expect(alert).toHaveBeenCalledWith(expect.any(String), expect.stringContaining('988')),
+  );
+});
+
 /** The routes that draw a screen, and not only tabs. */
 const leavesOf = (name, { screens }) =>
   screens ? Object.entries(screens).flatMap((entry) => leavesOf(...entry)) : name;
@@ -113,16 +124,5 @@ test('a craving is logged with the phone’s own slider, list and clock', async 
   await waitFor(
     async () => expect(await person.records('craving')).toMatchObject([saved]),
     PATIENCE,
-  );
-});
-
-test('a help line’s button says what to dial on a device that cannot call', async () => {
-  const alert = jest.spyOn(Alert, 'alert');
-  Linking.openURL.mockRejectedValueOnce(new Error('No activity found to handle the intent'));
-  await signIn(null);
-  await launch('/help', 'Talk to someone now');
-  fireEvent.press(screen.getByRole('link', { name: 'Call 988' }));
-  await waitFor(() =>
-    expect(alert).toHaveBeenCalledWith(expect.any(String), expect.stringContaining('988')),
   );
 });

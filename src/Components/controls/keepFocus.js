@@ -2,7 +2,9 @@ const MOST_REMEMBERED = 50;
 
 /** @param {HTMLElement} element */
 const isInReach = (element) =>
-  element.getClientRects().length > 0 && !element.closest('[inert], [aria-hidden=true]');
+  element.getClientRects().length > 0 &&
+  getComputedStyle(element).visibility === 'visible' &&
+  !element.closest('[inert], [aria-hidden=true]');
 
 /** Going back to a text field would raise a touch screen's keyboard unasked. */
 const canReturnTo = (/** @type {HTMLElement} */ element) =>
