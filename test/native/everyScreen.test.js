@@ -72,29 +72,6 @@ test('a help line’s button says what to dial on a device that cannot call', as
   );
 });
 
-/** The routes that draw a screen, and not only tabs. */
-const leavesOf = (name, { screens }) =>
-  screens ? Object.entries(screens).flatMap((entry) => leavesOf(...entry)) : name;
-
-describe.each(Object.keys(STAGES))('at the stage %s', (stage) => {
-  beforeAll(() => signIn(demo.people[stage]));
-
-  test.each(STAGES[stage].flatMap((route) => leavesOf(route.name, route)))(
-    '%s draws without a fault',
-    async (route) => {
-      const rows = SCREENS.filter((row) => row.route === route);
-      const row = rows.find((row) => row.stage === stage) ?? rows[0];
-      if (stage !== 'firstSync') return launch(row.path, row.shows);
-
-      // This stage lasts only while the server is away, and leaves links for the stage after it.
-      globalThis.fetch = () => Promise.reject(new TypeError('No network'));
-      await launch('/', 'Try again');
-      screen.UNSAFE_getByType(FirstSyncScreen.type).props.navigation.navigate(route);
-      await see(row.shows);
-    },
-  );
-});
-
 test('a craving is logged with the phone’s own slider, list and clock', async () => {
   const person = await demo.signUp();
   await signIn(person);
@@ -124,5 +101,28 @@ test('a craving is logged with the phone’s own slider, list and clock', async 
   await waitFor(
     async () => expect(await person.records('craving')).toMatchObject([saved]),
     PATIENCE,
+  );
+});
+
+/** The routes that draw a screen, and not only tabs. */
+const leavesOf = (name, { screens }) =>
+  screens ? Object.entries(screens).flatMap((entry) => leavesOf(...entry)) : name;
+
+describe.each(Object.keys(STAGES))('at the stage %s', (stage) => {
+  beforeAll(() => signIn(demo.people[stage]));
+
+  test.each(STAGES[stage].flatMap((route) => leavesOf(route.name, route)))(
+    '%s draws without a fault',
+    async (route) => {
+      const rows = SCREENS.filter((row) => row.route === route);
+      const row = rows.find((row) => row.stage === stage) ?? rows[0];
+      if (stage !== 'firstSync') return launch(row.path, row.shows);
+
+      // This stage lasts only while the server is away, and leaves links for the stage after it.
+      globalThis.fetch = () => Promise.reject(new TypeError('No network'));
+      await launch('/', 'Try again');
+      screen.UNSAFE_getByType(FirstSyncScreen.type).props.navigation.navigate(route);
+      await see(row.shows);
+    },
   );
 });
