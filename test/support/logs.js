@@ -1,8 +1,6 @@
 import { HOUR } from '#core/time.js';
 import { button } from './page.js';
 
-export { button, openTab } from './page.js';
-
 /** A craving, mood or journal entry in its list. */
 export const row = (page, text) => page.getByRole('button').filter({ hasText: text });
 
