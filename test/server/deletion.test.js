@@ -81,6 +81,11 @@ async function useEveryFeature(server) {
   await accepted(ann.get('/v1/me/export'));
   assert.equal((await server.admin('premium', 'grant', email)).code, 0);
 
+  await become(ann, 'therapist');
+  const photo = (await samplePicture().jpeg().toBuffer()).toString('base64');
+  await accepted(ann.put(OWN_PROFILE, { ...sampleProfile, name: MARK, bio: MARK, photo }));
+  await become(ann, 'recovery');
+
   const room = await newRoom(server);
   await ann.say(direct, MARK);
   await counsellor.say(direct, `You said ${MARK}`);
@@ -103,8 +108,6 @@ async function useEveryFeature(server) {
   }
 
   await become(ann, 'therapist');
-  const photo = (await samplePicture().jpeg().toBuffer()).toString('base64');
-  await accepted(ann.put(OWN_PROFILE, { ...sampleProfile, name: MARK, bio: MARK, photo }));
   assert.equal((await server.admin('therapists', 'verify', email)).code, 0);
   const { client, roomId: asTherapist } = await conversation(server, ann);
   await client.say(asTherapist, 'Hello');

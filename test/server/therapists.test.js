@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import sharp from 'sharp';
 import { exportData } from '../../server/modules/therapists/index.js';
+import { chatter, newRoom } from '../support/chat.js';
 import { onEachDatabase } from '../support/server.js';
 import { OWN_PROFILE, samplePicture, sampleProfile } from '../support/therapists.js';
 
@@ -29,6 +30,14 @@ onEachDatabase(({ startServer }) => {
     if (status === 'suspended') await server.services.therapists.suspend(person.user.id);
     return { ...person, photoUrl: profile.photoUrl };
   }
+
+  test('an account that has posted under a pseudonym cannot put a real name to it', async () => {
+    const person = await chatter(server, { role: 'recovery' });
+    await person.say(await newRoom(server), 'Day two, and it is hard.');
+    await person.patch('/v1/me', { role: 'therapist' });
+    assert.equal((await save(person)).body.error.code, 'has_member_messages');
+    assert.equal(await ownProfile(person), null);
+  });
 
   test('a new profile is pending and unlisted, whatever it claims', async () => {
     const person = await therapist('pending', { status: 'verified' });

@@ -64,6 +64,17 @@ export class Chat {
     return outcome.message;
   }
 
+  /** @param {string} userId */
+  async hasWritten(userId) {
+    const message = await this.#context.db
+      .selectFrom('messages')
+      .select('id')
+      .where('senderId', '=', userId)
+      .limit(1)
+      .executeTakeFirst();
+    return message !== undefined;
+  }
+
   /** @param {Post[]} posts */
   async #commit(posts) {
     const context = this.#context;

@@ -1,6 +1,6 @@
 import { credentialsOf } from '#core/therapists.js';
 import { HOUR, toIso } from '#core/time.js';
-import { notFound } from '../../errors.js';
+import { ApiError, notFound } from '../../errors.js';
 import { redrawPhoto } from './photo.js';
 import {
   profiles,
@@ -104,6 +104,7 @@ export class Therapists {
   async save(userId, { photo: upload, specialties, languages, ...form }) {
     const { limits, events, now } = this.#context;
     await limits.take(SAVES, userId);
+    await this.#protectPseudonym(userId);
     const photo = typeof upload === 'string' ? await redrawPhoto(upload) : upload;
     await this.#db.transaction().execute(async (trx) => {
       const before = (await this.standingOf([userId], trx)).get(userId);
@@ -120,6 +121,21 @@ export class Therapists {
         await events.publish(STANDING_CHANGED, {}, trx);
       }
     });
+  }
+
+  /**
+   * An account has one id, on its messages and in the directory, so a first profile would put a
+   * real name to everything it wrote as a member.
+   * @param {string} userId
+   */
+  async #protectPseudonym(userId) {
+    if (await this.profileOf(userId)) return;
+    if (!(await this.#context.services.chat.hasWritten(userId))) return;
+    throw new ApiError(
+      409,
+      'has_member_messages',
+      'This account has written in chat under a pseudonym, and a profile would put your real name to those messages. Sign in with another e-mail address for your practice.',
+    );
   }
 
   /**
