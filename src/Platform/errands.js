@@ -23,7 +23,7 @@ export async function errand(work) {
 }
 
 /** @param {string} url */
-export function openUrl(url) {
+export async function openUrl(url) {
   if (url.startsWith('tel:')) void errand(() => new Promise((end) => setTimeout(end, HANDOVER)));
   return Linking.openURL(url);
 }

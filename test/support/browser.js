@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { signUpByApi } from './people.js';
+import { writeBrowserStore } from './fixtures.js';
 import { startServerProcess } from './serverProcess.js';
 
 export { expect };
@@ -9,21 +10,7 @@ export { daysAgo, signInByApi } from './people.js';
 /** Leaves a session in the browser as signing in would. */
 export async function storeSession(page, server, { token, user }) {
   await page.goto(`${server.url}/health`);
-  await page.evaluate(
-    ([token, user]) =>
-      new Promise((resolve, reject) => {
-        localStorage.setItem('token', token);
-        const opening = indexedDB.open('sobriety', 1);
-        opening.onupgradeneeded = () => opening.result.createObjectStore('entries');
-        opening.onerror = reject;
-        opening.onsuccess = () => {
-          const write = opening.result.transaction('entries', 'readwrite');
-          write.objectStore('entries').put(JSON.stringify(user), 'user');
-          write.oncomplete = resolve;
-        };
-      }),
-    [token, user],
-  );
+  await writeBrowserStore(page, { stored: { user: JSON.stringify(user) }, secrets: { token } });
 }
 
 /** Signs in on the Welcome screen, as a person does. */
