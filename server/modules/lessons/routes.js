@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { uuid } from '#core/fields.js';
 import { AUDIENCES } from '#core/lessons.js';
 import { pictureOf } from '../../http/picture.js';
+import { byId } from '../../http/shapes.js';
 
 const summary = z.object({
   id: z.uuid(),
@@ -43,7 +44,7 @@ export const routes = async (app, { services: { lessons } }) => {
     {
       schema: {
         summary: 'Read a lesson. A premium one is 403 to a free account',
-        params: z.object({ id: uuid }),
+        params: byId,
         response: { 200: z.object({ lesson }) },
       },
     },

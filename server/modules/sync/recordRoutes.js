@@ -2,13 +2,12 @@ import { z } from 'zod';
 import * as field from '#core/fields.js';
 import { DECLARATIONS, timeOf, tombstone } from '#core/records/types.js';
 import { notFound } from '../../errors.js';
+import { byId as params } from '../../http/shapes.js';
 import { validateAllButBody } from '../../http/validation.js';
 
 /** @import { RecordType } from '#core/records/types.js' */
 /** @import { Api } from '../../http/api.js' */
 /** @import { Sync } from './Sync.js' */
-
-const params = z.object({ id: field.uuid });
 
 const gone = z.object({ record: /** @type {z.ZodObject} */ (tombstone) });
 
