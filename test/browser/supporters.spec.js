@@ -29,6 +29,7 @@ test('acceptance check 11: a supporter uses a code, sees the counter, and loses 
   await ann.getByLabel('Name they will see').fill('Your eldest');
   await button(ann, 'Create code').dblclick();
   await expect(ann.getByText(/^\d{3} \d{3}$/)).toHaveCount(1);
+  await expect(ann).toHaveURL('/supporters');
   await ann.reload();
   await button(ann, 'Copy invitation').click();
   await expect(ann.getByText('Copied.')).toBeVisible();

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as LocalAuthentication from 'expo-local-authentication';
 import { shareAsync } from 'expo-sharing';
 import { useState } from 'react';
-import { AppState, BackHandler, Platform } from 'react-native';
+import { AppState, Linking, BackHandler, Platform } from 'react-native';
 import { Dialog } from '../../src/Components/Dialog.js';
 import { Link } from '../../src/Components/Link.js';
 import { TextField } from '../../src/Components/TextField.js';
@@ -138,6 +138,7 @@ test.each([
   [121, true],
 ])('coming back from a call after %i seconds: locked is %s', async (seconds, locked) => {
   show(await withLock());
+  Linking.openURL.mockResolvedValueOnce(true);
   fireEvent.press(screen.getByRole('link', { name: 'Call a friend' }));
   leave();
   expect(entry()).toBeNull();
