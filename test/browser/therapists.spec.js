@@ -130,7 +130,8 @@ test('a therapist sets up a profile, and staff decisions reach open apps', async
   await page.getByLabel('Licence number').fill('Another 1');
   await button(page, 'Save and send for verification').click();
   await expect(member.getByText('This therapist is not listed just now')).toBeVisible();
-  await page.goto('/');
+  await expect(page).toHaveURL(/\/settings$/);
+  await button(page, 'Back').click();
   await expect(page.getByText('Verification pending')).toBeVisible();
 
   await server.admin('therapists', 'suspend', person.email);
