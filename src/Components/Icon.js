@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../Theme/index.js';
 
@@ -5,13 +6,15 @@ import { useTheme } from '../Theme/index.js';
 
 /**
  * Decoration only: the text or label beside it carries the meaning.
- * @param {{ icon: Glyph, size?: number, tone?: import('./Text.js').Tone }} props
  */
-export function Icon({ icon: Drawing, size = 20, tone = 'primary' }) {
-  const { colors } = useTheme();
-  return (
-    <View aria-hidden>
-      <Drawing size={size} color={colors[tone]} />
-    </View>
-  );
-}
+export const Icon = memo(
+  /** @param {{ icon: Glyph, size?: number, tone?: import('./Text.js').Tone }} props */
+  function Icon({ icon: Drawing, size = 20, tone = 'primary' }) {
+    const { colors } = useTheme();
+    return (
+      <View aria-hidden>
+        <Drawing size={size} color={colors[tone]} />
+      </View>
+    );
+  },
+);

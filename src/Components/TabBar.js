@@ -1,5 +1,5 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { Platform, View } from 'react-native';
 import { common } from '../Strings/common.js';
 import { makeStyles, radius, scaled, size, space } from '../Theme/index.js';
@@ -18,7 +18,7 @@ import { Text } from './Text.js';
  * Each screen's options give its `title`, `icon` and unread `badge`.
  * @param {BottomTabBarProps} props
  */
-export function TabBar({ state, descriptors, navigation, insets }) {
+function Bar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const hidden = useKeyboardOpen() && Platform.OS === 'android';
@@ -62,6 +62,17 @@ export function TabBar({ state, descriptors, navigation, insets }) {
     </View>
   );
 }
+
+/** @param {BottomTabBarProps} props */
+function looksOf({ state, descriptors, insets }) {
+  const options = state.routes.map(
+    ({ key }) => /** @type {TabOptions} */ (descriptors[key].options),
+  );
+  return JSON.stringify([insets, options.map(({ title, badge }) => [title, badge])]);
+}
+
+/** Its navigator hands it new props whenever any screen opens or closes. */
+export const TabBar = memo(Bar, (a, b) => a.state === b.state && looksOf(a) === looksOf(b));
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { detectCrisis } from '#core/index.js';
@@ -31,13 +31,17 @@ export const LOG_LIST = /** @type {const} */ ({
 export function useLogList(lastSave, { words, hasNotice }) {
   const list = useRef(/** @type {FlatList<Log> | null} */ (null));
   const followed = useRef(lastSave);
-  const focused = useIsFocused();
+  const navigation = useNavigation();
   useEffect(() => {
-    if (!focused || !lastSave || lastSave === followed.current) return;
-    followed.current = lastSave;
-    if (lastSave.isNew || hasNotice || detectCrisis(words ?? '')) {
-      list.current?.scrollToOffset({ offset: 0, animated: false });
+    function follow() {
+      if (!lastSave || lastSave === followed.current) return;
+      followed.current = lastSave;
+      if (lastSave.isNew || hasNotice || detectCrisis(words ?? '')) {
+        list.current?.scrollToOffset({ offset: 0, animated: false });
+      }
     }
-  }, [focused, lastSave, words, hasNotice]);
+    if (navigation.isFocused()) follow();
+    return navigation.addListener('focus', follow);
+  }, [navigation, lastSave, words, hasNotice]);
   return list;
 }

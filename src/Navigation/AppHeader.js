@@ -1,8 +1,15 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { memo } from 'react';
 import { Button } from '../Components/Button.js';
 import { Header } from '../Components/Header.js';
 import { useAppNavigation } from '../Screens/navigation.js';
 import { navigation as text } from '../Strings/navigation.js';
+
+const HelpButton = memo(function HelpButton() {
+  const navigation = useAppNavigation();
+  const open = () => navigation.navigate('Help');
+  return <Button small kind="soft" icon={LifeBuoy} title={text.getHelp} onPress={open} />;
+});
 
 /**
  * The header of every screen, and so the one place that "Get help" is set.
@@ -14,18 +21,9 @@ import { navigation as text } from '../Strings/navigation.js';
  * @param {import('react').ReactNode} [props.children]
  */
 export function AppHeader({ isHelp, children, ...header }) {
-  const navigation = useAppNavigation();
   return (
     <Header {...header}>
-      {!isHelp && (
-        <Button
-          small
-          kind="soft"
-          icon={LifeBuoy}
-          title={text.getHelp}
-          onPress={() => navigation.navigate('Help')}
-        />
-      )}
+      {!isHelp && <HelpButton />}
       {children}
     </Header>
   );

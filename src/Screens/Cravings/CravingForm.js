@@ -14,7 +14,7 @@ import { cravings as strings } from '../../Strings/cravings.js';
 import { logs } from '../../Strings/logs.js';
 import { CrisisNotice } from '../Help/CrisisNotice.js';
 import { WhenField } from '../Logs/WhenField.js';
-import { useAppNavigation } from '../navigation.js';
+import { backToTab, useAppNavigation } from '../navigation.js';
 import { wordsOf } from './AfterSave.js';
 import { TriggerField } from './TriggerField.js';
 
@@ -31,8 +31,7 @@ const OUTCOMES = /** @type {const} */ (['resisted', 'used']).map((value) => ({
 export function CravingForm({ craving, occurredAt, fromUrge }) {
   const { cravings, urge } = useStores();
   const navigation = useAppNavigation();
-  const showLog = () =>
-    navigation.popTo('Tabs', { screen: 'Cravings', params: { screen: 'CravingLog' } });
+  const showLog = () => backToTab(navigation, 'Cravings', 'CravingLog');
 
   // Saving again, by a second tap or after a failure further on, changes the same craving.
   const saved = useRef(craving);

@@ -17,6 +17,8 @@ import { CravingRow } from './CravingRow.js';
 /** @param {{ item: import('#core/records/types.js').Craving }} row */
 const renderItem = ({ item }) => <CravingRow craving={item} />;
 
+const NoCravings = () => <EmptyState icon={Waves} title={text.none} message={text.noneMessage} />;
+
 export const CravingLogScreen = observer(function CravingLogScreen() {
   const { log } = useStores().cravings;
   const { navigate } = useAppNavigation();
@@ -37,9 +39,7 @@ export const CravingLogScreen = observer(function CravingLogScreen() {
           data={log.entries}
           renderItem={renderItem}
           ListHeaderComponent={AfterSave}
-          ListEmptyComponent={
-            <EmptyState icon={Waves} title={text.none} message={text.noneMessage} />
-          }
+          ListEmptyComponent={NoCravings}
         />
       </WhenLoaded>
     </Screen>

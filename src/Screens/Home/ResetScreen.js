@@ -15,7 +15,7 @@ import { useForm } from '../../Components/useForm.js';
 import { useStores } from '../../Stores/context.js';
 import { home } from '../../Strings/home.js';
 import { CrisisNotice } from '../Help/CrisisNotice.js';
-import { useAppNavigation } from '../navigation.js';
+import { backToTab, useAppNavigation } from '../navigation.js';
 import { ResetAudience } from '../Supporters/ResetAudience.js';
 
 const text = home.reset;
@@ -40,7 +40,7 @@ export const ResetScreen = observer(function ResetScreen() {
     async ({ newStartAt, endedEarlier, endedAt, note }) => {
       if (endedEarlier && !endedAt) throw new ValidationError({ endedAt: messages.noDateAndTime });
       await sobriety.reset({ newStartAt, endedAt: endedEarlier ? endedAt : null, note });
-      navigation.popTo('Tabs', { screen: 'Home' });
+      backToTab(navigation, 'Home');
     },
   );
   return (

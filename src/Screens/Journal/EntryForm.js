@@ -17,7 +17,7 @@ import { common } from '../../Strings/common.js';
 import { journal as strings } from '../../Strings/journal.js';
 import { CrisisNotice } from '../Help/CrisisNotice.js';
 import { LogCaption } from '../Logs/LogCaption.js';
-import { useAppNavigation } from '../navigation.js';
+import { backToTab, useAppNavigation } from '../navigation.js';
 import { wordsOf } from './JournalScreen.js';
 import { useDraft } from './useDraft.js';
 
@@ -27,7 +27,7 @@ const text = strings.editor;
 export function EntryForm({ editor }) {
   const { log } = useStores().journal;
   const navigation = useAppNavigation();
-  const showList = () => navigation.popTo('Tabs', { screen: 'Journal' });
+  const showList = () => backToTab(navigation, 'Journal');
   const form = useForm(editor.opening, (values) => editor.save(values).then(showList));
   const draftFailed = useDraft(editor, form.values);
   const [discarding, setDiscarding] = useState(false);

@@ -12,6 +12,7 @@ import { useStores } from '../../Stores/context.js';
 import { learn } from '../../Strings/learn.js';
 import { space } from '../../Theme/index.js';
 import { Completion } from './Completion.js';
+import { backToTab } from '../navigation.js';
 import { lessonRenderer } from './lessonRenderer.js';
 
 export const LessonScreen = observer(
@@ -29,7 +30,7 @@ export const LessonScreen = observer(
     if (lesson === 'gone') {
       const action = {
         title: learn.backToLessons,
-        onPress: () => navigation.popTo('Tabs', { screen: 'Learn' }),
+        onPress: () => backToTab(navigation, 'Learn'),
       };
       return (
         <Screen>

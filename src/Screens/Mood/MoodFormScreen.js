@@ -10,7 +10,7 @@ import { mood as text } from '../../Strings/mood.js';
 import { CrisisNotice } from '../Help/CrisisNotice.js';
 import { Opened } from '../Logs/Opened.js';
 import { WhenField } from '../Logs/WhenField.js';
-import { useAppNavigation } from '../navigation.js';
+import { backToTab, useAppNavigation } from '../navigation.js';
 import { MoodFields } from './MoodFields.js';
 
 /** @param {import('../navigation.js').ScreenProps<{ id: string }>} props */
@@ -32,7 +32,7 @@ function MoodForm({ mood }) {
   function leave(needsHelpCard) {
     const cameFromList = navigation.getState().routes.some(({ name }) => name === 'MoodList');
     if (cameFromList || needsHelpCard) navigation.popTo('MoodList');
-    else navigation.popTo('Tabs', { screen: 'Mood' });
+    else backToTab(navigation, 'Mood');
   }
 
   const form = useForm(
