@@ -1,4 +1,4 @@
-import { makeAutoObservable } from 'mobx';
+import { computedStruct, makeAutoObservable } from 'mobx';
 import { cravingPatterns } from '#core/cravingPatterns.js';
 import { FREE_DAYS } from '#core/period.js';
 import { rankNames } from '#core/tally.js';
@@ -20,7 +20,7 @@ export class CravingStore {
   constructor(stores) {
     this.stores = stores;
     this.log = new Logbook(stores, 'craving');
-    makeAutoObservable(this, { stores: false, log: false });
+    makeAutoObservable(this, { stores: false, log: false, usualTriggers: computedStruct });
   }
 
   /** How far back the patterns reach; null is all the way. A longer choice ends with premium. */

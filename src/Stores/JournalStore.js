@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { computedStruct, makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { searchJournal } from '#core/journalSearch.js';
 import { rankNames } from '#core/tally.js';
 import { JournalEditor } from './JournalEditor.js';
@@ -26,7 +26,13 @@ export class JournalStore {
     this.log = new Logbook(stores, 'journal');
     /** @type {Resource<Map<string, Draft>>} */
     this.stored = new Resource(() => stores.kept.entries(DRAFTS));
-    makeAutoObservable(this, { stores: false, log: false, stored: false, filter: observableRef });
+    makeAutoObservable(this, {
+      stores: false,
+      log: false,
+      stored: false,
+      filter: observableRef,
+      tags: computedStruct,
+    });
     stores.onResume(this.stored.load);
     stores.onClose(stores.platform.windows.onAnnounce(DRAFTS, this.stored.load));
   }

@@ -24,8 +24,7 @@ export const JournalScreen = observer(function JournalScreen() {
   const { journal } = useStores();
   const { navigate } = useAppNavigation();
   const { log } = journal;
-  const words = wordsOf(log.justSaved);
-  const list = useLogList(log.lastSave, { words });
+  const list = useLogList(log.lastSave, { words: wordsOf(log.justSaved) });
   return (
     <Screen
       scroll={false}
@@ -33,19 +32,20 @@ export const JournalScreen = observer(function JournalScreen() {
       footer={<Button title={text.add} icon={Plus} onPress={() => navigate('JournalEntry')} />}
     >
       <WhenLoaded>
-        <EntryList
-          list={list}
-          header={
-            <ListTop>
-              <CrisisNotice text={words} />
-              <Drafts />
-              <Filters />
-            </ListTop>
-          }
-          empty={<NoEntries />}
-        />
+        <EntryList list={list} header={TOP} empty={NO_ENTRIES} />
       </WhenLoaded>
     </Screen>
+  );
+});
+
+const Top = observer(function Top() {
+  const { log } = useStores().journal;
+  return (
+    <ListTop>
+      <CrisisNotice text={wordsOf(log.justSaved)} />
+      <Drafts />
+      <Filters />
+    </ListTop>
   );
 });
 
@@ -64,3 +64,7 @@ const NoEntries = observer(function NoEntries() {
   if (journal.draftCount > 0) return null;
   return <EmptyState icon={NotebookPen} title={text.none} message={text.noneMessage} />;
 });
+
+// The same elements each time, so that the list is not drawn again with its screen.
+const TOP = <Top />;
+const NO_ENTRIES = <NoEntries />;
