@@ -68,7 +68,10 @@ export class JournalStore {
 
   /** Every tag in use, commonest first. */
   get tags() {
-    return rankNames(this.log.entries.flatMap(({ tags }) => tags)).map(({ name }) => name);
+    // Run after every save, and flatMap is several times slower over years of entries.
+    const used = [];
+    for (const { tags } of this.log.entries) for (const tag of tags) used.push(tag);
+    return rankNames(used).map(({ name }) => name);
   }
 
   /**

@@ -17,10 +17,14 @@ const ALL_TAGS = ' ';
 const MILESTONES = [{ value: true, label: text.milestones }];
 
 export const Filters = observer(function Filters() {
+  const { entries } = useStores().journal.log;
+  usePreparedSearch(entries);
+  return entries.length > 0 && <FilterFields />;
+});
+
+const FilterFields = observer(function FilterFields() {
   const { journal } = useStores();
   const { query, tag, milestonesOnly } = journal.filter;
-  usePreparedSearch(journal.log.entries);
-  if (journal.log.entries.length === 0) return null;
 
   // A chosen tag stays on offer after its last entry goes, so the filter never hides unexplained.
   const tags = [...new Set([...journal.tags, ...(tag ? [tag] : [])])];
