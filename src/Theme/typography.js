@@ -4,9 +4,10 @@ import { font } from './textScale';
 
 /** @satisfies {Record<string, TextStyle>} */
 export const typography = {
-  // Held to a share of the window's width, so that "3,650" stays on one line at any text size.
+  // These two are held to a share of the window's width, so that at any text size "3,650" stays
+  // on one line and a title's words stay whole.
   display: { ...font(96, 1.05, 0.25), fontWeight: '700', letterSpacing: -2 },
-  title: { ...font(26, 1.2), fontWeight: '700', letterSpacing: -0.4 },
+  title: { ...font(26, 1.2, 0.15), fontWeight: '700', letterSpacing: -0.4 },
   heading: { ...font(20, 1.25), fontWeight: '700', letterSpacing: -0.2 },
   subheading: { ...font(16, 1.35), fontWeight: '600' },
   body: { ...font(16, 1.4), fontWeight: '400' },
