@@ -128,7 +128,7 @@ function mainTrigger([first, second, ...rest], trials) {
  * What a period's cravings show, or null when there are too few. Each finding (`trend`,
  * `hardestHours`, `hardestWeekday`, `mainTrigger`) is null unless the data supports it: a person
  * may plan their week around one.
- * @param {readonly Craving[]} allCravings
+ * @param {readonly Craving[]} allCravings Newest first.
  * @param {Period} period
  */
 export function cravingPatterns(allCravings, period) {

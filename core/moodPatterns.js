@@ -12,7 +12,7 @@ const TOP_EMOTIONS = 3;
 
 /**
  * Each day of a period with its strongest mood, oldest first. Of equals, the later one stands.
- * @param {readonly MoodEntry[]} moods
+ * @param {readonly MoodEntry[]} moods Newest first.
  * @param {{ today: number, days: number }} period
  */
 export function moodHistory(moods, period) {
@@ -32,8 +32,8 @@ export function moodHistory(moods, period) {
 /**
  * The emotions felt most on days with a craving, or null when there are too few such days.
  * `linked` names one only if it is felt more on those days than on the others.
- * @param {readonly MoodEntry[]} moods
- * @param {readonly Craving[]} cravings
+ * @param {readonly MoodEntry[]} moods Newest first.
+ * @param {readonly Craving[]} cravings Newest first.
  * @param {Period} period
  */
 export function emotionsWithCravings(moods, cravings, period) {

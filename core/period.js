@@ -19,18 +19,18 @@ export const FREE_DAYS = 30;
  * tomorrow, and is kept. Any later one comes from a wrong clock, and waits for its day.
  * @template {string} Field
  * @template {Record<Field, string> & { timezone: string }} Log
- * @param {readonly Log[]} logs
+ * @param {readonly Log[]} logs Newest first.
  * @param {Field} timeField
  * @param {Period} period
  * @returns {Placed<Log>[]}
  */
 export function logsIn(logs, timeField, { today, days }) {
   const firstDay = days === null ? -Infinity : today - days + 1;
-  // Comparing text spares years of older logs the timezone look-up. No zone is a day from UTC.
+  // No zone is a day from UTC, so the years before this need not be read.
   const earliest = days === null ? '' : toIso((firstDay - 1) * DAY);
   const placed = [];
   for (const log of logs) {
-    if (log[timeField] < earliest) continue;
+    if (log[timeField] < earliest) break;
     const { day, hour, weekday } = localParts(log[timeField], log.timezone);
     if (day >= firstDay && day <= today + 1) placed.push({ log, day, hour, weekday });
   }

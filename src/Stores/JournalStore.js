@@ -1,6 +1,6 @@
 import { computedStruct, makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { searchJournal } from '#core/journalSearch.js';
-import { rankNames } from '#core/tally.js';
+import { TagCounter } from '#core/TagCounter.js';
 import { JournalEditor } from './JournalEditor.js';
 import { Logbook } from './Logbook.js';
 import { Resource } from './Resource.js';
@@ -16,6 +16,7 @@ const EVERYTHING = { query: '', tag: null, milestonesOnly: false };
 
 export class JournalStore {
   filter = EVERYTHING;
+  tagCounter = new TagCounter();
 
   /** @type {string | null} The entry that was just saved, whose draft is on its way out. */
   clearing = null;
@@ -30,6 +31,7 @@ export class JournalStore {
       stores: false,
       log: false,
       stored: false,
+      tagCounter: false,
       filter: observableRef,
       tags: computedStruct,
     });
@@ -66,12 +68,8 @@ export class JournalStore {
     return this.drafts.length;
   }
 
-  /** Every tag in use, commonest first. */
   get tags() {
-    // Run after every save, and flatMap is several times slower over years of entries.
-    const used = [];
-    for (const { tags } of this.log.entries) for (const tag of tags) used.push(tag);
-    return rankNames(used).map(({ name }) => name);
+    return this.tagCounter.rank(this.log.entries);
   }
 
   /**

@@ -1,8 +1,7 @@
 import { action, makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { messages } from '#core/messages.js';
-import { FREE_DAYS } from '#core/period.js';
-import { DECLARATIONS, timeOf } from '#core/records/types.js';
-import { CLOCK_SKEW, DAY, toIso, toMillis } from '#core/time.js';
+import { DECLARATIONS } from '#core/records/types.js';
+import { CLOCK_SKEW, toMillis } from '#core/time.js';
 import { ValidationError } from '#core/validation.js';
 
 /** @import { Records, SyncedRecord } from '#core/records/types.js' */
@@ -58,13 +57,6 @@ export class Logbook {
 
   get entries() {
     return this.stores.records.list(this.type);
-  }
-
-  /** Enough for any free period in any timezone, found without reading the years before it. */
-  get recent() {
-    const earliest = toIso((this.stores.clock.today - FREE_DAYS - 1) * DAY);
-    const end = this.entries.findIndex((log) => timeOf(this.type, log) < earliest);
-    return end < 0 ? this.entries : this.entries.slice(0, end);
   }
 
   /** @param {string} id */

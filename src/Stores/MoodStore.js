@@ -36,12 +36,12 @@ export class MoodStore {
   }
 
   get history() {
-    return moodHistory(this.log.recent, { today: this.stores.clock.today, days: HISTORY_DAYS });
+    return moodHistory(this.log.entries, { today: this.stores.clock.today, days: HISTORY_DAYS });
   }
 
   get onCravingDays() {
     const { cravings, clock } = this.stores;
     const period = { today: clock.today, days: FREE_DAYS };
-    return emotionsWithCravings(this.log.recent, cravings.log.recent, period);
+    return emotionsWithCravings(this.log.entries, cravings.log.entries, period);
   }
 }

@@ -12,6 +12,9 @@ export class RecordList {
   /** @type {SyncedRecord[] | null} Null when it must be built afresh. */
   sorted = null;
 
+  /** @type {Set<string>} Spares a new record the search for its earlier version. */
+  listedIds = new Set();
+
   /** @type {Set<string>} */
   changedIds = new Set();
 
@@ -45,6 +48,7 @@ export class RecordList {
     if (!this.sorted) {
       const live = this.local.replica.all(this.type).filter(({ deletedAt }) => !deletedAt);
       this.sorted = live.sort((a, b) => (this.isNewer(a, b) ? -1 : 1));
+      this.listedIds = new Set(live.map(({ id }) => id));
     } else if (this.changedIds.size > 0) {
       this.sorted = this.sorted.slice();
       for (const id of this.changedIds) this.place(this.sorted, id);
@@ -58,10 +62,13 @@ export class RecordList {
    * @param {string} id
    */
   place(list, id) {
-    const before = list.findIndex((other) => other.id === id);
-    if (before >= 0) list.splice(before, 1);
+    if (this.listedIds.delete(id)) {
+      const before = list.findIndex((other) => other.id === id);
+      list.splice(before, 1);
+    }
     const record = this.find(id);
     if (!record) return;
+    this.listedIds.add(id);
     const next = list.findIndex((other) => this.isNewer(record, other));
     list.splice(next < 0 ? list.length : next, 0, record);
   }

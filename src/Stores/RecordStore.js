@@ -1,5 +1,5 @@
 import { computedStruct, makeAutoObservable, observableRef, runInAction } from 'mobx';
-import { RECORD_TYPES } from '#core/records/types.js';
+import { DECLARATIONS, RECORD_TYPES } from '#core/records/types.js';
 import { toIso } from '#core/time.js';
 import { RecordList } from './RecordList.js';
 
@@ -45,7 +45,8 @@ export class RecordStore {
       this.logsLoaded = logsLoaded;
       this.unsent = [...outbox.values()];
       for (const { type, id } of changed) this.lists[type].noteChange(id);
-      this.stores.clock.advance();
+      // A run that starts now must not lie ahead of the last tick.
+      if (changed.some(({ type }) => !DECLARATIONS[type].isLog)) this.stores.clock.advance();
     });
   }
 

@@ -58,7 +58,10 @@ test('a long swipe deletes an entry, and a short one does nothing', async ({ sig
   const person = await signUp();
   await person.push('journal', [ENTRY, { body: 'Swipe me', createdAt: daysAgo(1) }]);
   const page = await openApp(person, { path: '/journal' });
+  const bins = page.locator('.lucide-trash');
+  await expect(bins).toHaveCount(2);
   await swipeLeft(page, row(page, 'Ordered tea.'), 50);
+  await expect(bins).toHaveCount(3);
   await swipeLeft(page, row(page, 'Swipe me'), 200);
   await expect.poll(() => bodies(person)).toEqual([ENTRY.body]);
   await expect(page).toHaveURL(/journal$/);

@@ -17,7 +17,8 @@ const craving = (daysAgo, hour, fields) => ({
   ...fields,
 });
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
-const patternsOf = (cravings) => cravingPatterns(cravings, month);
+const newestFirst = (a, b) => b.occurredAt.localeCompare(a.occurredAt);
+const patternsOf = (cravings) => cravingPatterns(cravings.toSorted(newestFirst), month);
 
 test('patterns need three cravings inside the period', () => {
   const two = [craving(0, 9), craving(29, 0)];

@@ -20,6 +20,8 @@ export function keepFocus() {
   /** @type {HTMLElement[]} */
   let trail = [];
   let frame = 0;
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  let timer;
 
   /** @param {FocusEvent} event */
   function remember({ target }) {
@@ -39,7 +41,8 @@ export function keepFocus() {
 
   const changes = new MutationObserver(() => {
     cancelAnimationFrame(frame);
-    frame = requestAnimationFrame(recover);
+    // After the frame, so that the new screen is not kept waiting.
+    frame = requestAnimationFrame(() => (timer = setTimeout(recover)));
   });
   const attributeFilter = ['aria-hidden', 'class'];
   changes.observe(document.body, { subtree: true, childList: true, attributeFilter });
@@ -47,6 +50,7 @@ export function keepFocus() {
   return () => {
     changes.disconnect();
     cancelAnimationFrame(frame);
+    clearTimeout(timer);
     document.removeEventListener('focusin', remember);
   };
 }

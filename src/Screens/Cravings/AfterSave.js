@@ -1,5 +1,6 @@
 import Sprout from 'lucide-react-native/icons/sprout';
 import { observer } from 'mobx-react';
+import { detectCrisis } from '#core/index.js';
 import { Banner } from '../../Components/Banner.js';
 import { Button } from '../../Components/Button.js';
 import { ListTop } from '../../Components/ListTop.js';
@@ -14,6 +15,10 @@ const text = strings.afterUse;
 
 /** @param {{ trigger: string, notes: string | null }} [craving] */
 export const wordsOf = (craving) => (craving ? `${craving.trigger}\n${craving.notes ?? ''}` : '');
+
+/** @param {import('#core/records/types.js').Craving} craving */
+export const hasNotice = (craving) =>
+  craving.outcome === 'used' || detectCrisis(wordsOf(craving)) !== null;
 
 /** What the craving that was just saved calls for: help, safety advice, the offer of a reset. */
 export const AfterSave = observer(function AfterSave() {

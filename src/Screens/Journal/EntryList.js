@@ -1,18 +1,18 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 import { Icon } from '../../Components/Icon.js';
-import { LOG_LIST } from '../../Components/useLogList.js';
 import { useStores } from '../../Stores/context.js';
 import { makeStyles, radius, space } from '../../Theme/index.js';
+import { LOG_LIST } from '../Logs/useLogList.js';
 import { useAppNavigation } from '../navigation.js';
 import { EntryRow } from './EntryRow.js';
 
 /** @import { JournalEntry } from '#core/records/types.js' */
 /** @import { ReactElement, RefObject } from 'react' */
-/** @import { FlatList } from 'react-native' */
+/** @import { Animated, FlatList } from 'react-native' */
 
 /** Letting go past half of this deletes the entry. */
 const SWIPE = -200;
@@ -71,13 +71,23 @@ export const EntryList = observer(
   },
 );
 
-function Underlay() {
+/**
+ * Drawn only once its row has moved, which most rows never do.
+ * @param {{ swipeAnimatedValue?: Animated.Value }} props The list adds this.
+ */
+function Underlay({ swipeAnimatedValue: offset }) {
   const styles = useStyles();
-  return (
+  const [moved, setMoved] = useState(false);
+  useEffect(() => {
+    if (!offset) return;
+    const listener = offset.addListener(() => setMoved(true));
+    return () => offset.removeListener(listener);
+  }, [offset]);
+  return moved ? (
     <View style={styles.underlay}>
       <Icon icon={Trash} size={24} tone="onPrimary" />
     </View>
-  );
+  ) : null;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -2,15 +2,16 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { observer } from 'mobx-react';
+import { detectCrisis } from '#core/index.js';
 import { Button } from '../../Components/Button.js';
 import { EmptyState } from '../../Components/EmptyState.js';
 import { ListTop } from '../../Components/ListTop.js';
 import { Screen } from '../../Components/Screen.js';
-import { useLogList } from '../../Components/useLogList.js';
 import { useStores } from '../../Stores/context.js';
 import { journal as text } from '../../Strings/journal.js';
 import { CrisisNotice } from '../Help/CrisisNotice.js';
 import { LogToast } from '../Logs/LogToast.js';
+import { useLogList } from '../Logs/useLogList.js';
 import { WhenLoaded } from '../Logs/WhenLoaded.js';
 import { useAppNavigation } from '../navigation.js';
 import { Drafts } from './Drafts.js';
@@ -20,11 +21,13 @@ import { Filters } from './Filters.js';
 /** @param {{ title: string | null, body: string }} [entry] */
 export const wordsOf = (entry) => (entry ? `${entry.title ?? ''}\n${entry.body}` : '');
 
-export const JournalScreen = observer(function JournalScreen() {
-  const { journal } = useStores();
+/** @param {import('#core/records/types.js').JournalEntry} entry */
+const hasNotice = (entry) => detectCrisis(wordsOf(entry)) !== null;
+
+export function JournalScreen() {
+  const { log } = useStores().journal;
   const { navigate } = useAppNavigation();
-  const { log } = journal;
-  const list = useLogList(log.lastSave, { words: wordsOf(log.justSaved) });
+  const list = useLogList(log, hasNotice);
   return (
     <Screen
       scroll={false}
@@ -32,11 +35,11 @@ export const JournalScreen = observer(function JournalScreen() {
       footer={<Button title={text.add} icon={Plus} onPress={() => navigate('JournalEntry')} />}
     >
       <WhenLoaded>
-        <EntryList list={list} header={TOP} empty={NO_ENTRIES} />
+        <EntryList list={list} header={<Top />} empty={<NoEntries />} />
       </WhenLoaded>
     </Screen>
   );
-});
+}
 
 const Top = observer(function Top() {
   const { log } = useStores().journal;
@@ -64,7 +67,3 @@ const NoEntries = observer(function NoEntries() {
   if (journal.draftCount > 0) return null;
   return <EmptyState icon={NotebookPen} title={text.none} message={text.noneMessage} />;
 });
-
-// The same elements each time, so that the list is not drawn again with its screen.
-const TOP = <Top />;
-const NO_ENTRIES = <NoEntries />;

@@ -1,24 +1,29 @@
 import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 import { observer } from 'mobx-react';
 import { FlatList } from 'react-native';
+import { detectCrisis } from '#core/index.js';
 import { EmptyState } from '../../Components/EmptyState.js';
 import { ListTop } from '../../Components/ListTop.js';
 import { Screen } from '../../Components/Screen.js';
-import { LOG_LIST, useLogList } from '../../Components/useLogList.js';
 import { useStores } from '../../Stores/context.js';
 import { mood as text } from '../../Strings/mood.js';
 import { CrisisNotice } from '../Help/CrisisNotice.js';
 import { LogToast } from '../Logs/LogToast.js';
+import { LOG_LIST, useLogList } from '../Logs/useLogList.js';
 import { WhenLoaded } from '../Logs/WhenLoaded.js';
 import { MoodRow } from './MoodRow.js';
 
-/** @param {{ item: import('#core/records/types.js').MoodEntry }} row */
+/** @import { MoodEntry } from '#core/records/types.js' */
+
+/** @param {MoodEntry} mood */
+const hasNotice = ({ why }) => detectCrisis(why ?? '') !== null;
+
+/** @param {{ item: MoodEntry }} row */
 const renderItem = ({ item }) => <MoodRow mood={item} />;
 
 export const MoodListScreen = observer(function MoodListScreen() {
   const { log } = useStores().moods;
-  const words = log.justSaved?.why ?? '';
-  const list = useLogList(log.lastSave, { words });
+  const list = useLogList(log, hasNotice);
   return (
     <Screen scroll={false} toast={<LogToast log={log} />}>
       <WhenLoaded>
@@ -29,7 +34,7 @@ export const MoodListScreen = observer(function MoodListScreen() {
           renderItem={renderItem}
           ListHeaderComponent={
             <ListTop>
-              <CrisisNotice text={words} />
+              <CrisisNotice text={log.justSaved?.why ?? ''} />
             </ListTop>
           }
           ListEmptyComponent={<EmptyState icon={Smile} title={text.none} />}

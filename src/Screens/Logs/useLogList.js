@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { detectCrisis } from '#core/index.js';
-import { virtualList } from './controls/virtualList';
-import { space } from '../Theme/index.js';
+import { virtualList } from '../../Components/controls/virtualList';
+import { space } from '../../Theme/index.js';
 
 /** @import { FlatList } from 'react-native' */
+/** @import { Records } from '#core/records/types.js' */
+/** @import { Logbook, LogType } from '../../Stores/Logbook.js' */
 
 /** What every list of logs is given. Only the rows near the screen are ever drawn. */
 export const LOG_LIST = /** @type {const} */ ({
@@ -24,24 +25,23 @@ export const LOG_LIST = /** @type {const} */ ({
 /**
  * A ref for a list, which goes back to its top after a save that puts something there: a new log,
  * or a notice that must be seen. After any other edit it keeps its place.
- * @template Log
- * @param {{ isNew: boolean } | null} lastSave
- * @param {{ words?: string | null, hasNotice?: boolean }} saved
+ * @template {LogType} Type
+ * @param {Logbook<Type>} log
+ * @param {(saved: Records[Type]) => boolean} hasNotice
  */
-export function useLogList(lastSave, { words, hasNotice }) {
-  const list = useRef(/** @type {FlatList<Log> | null} */ (null));
-  const followed = useRef(lastSave);
+export function useLogList(log, hasNotice) {
+  const list = useRef(/** @type {FlatList<Records[Type]> | null} */ (null));
   const navigation = useNavigation();
   useEffect(() => {
-    function follow() {
-      if (!lastSave || lastSave === followed.current) return;
-      followed.current = lastSave;
-      if (lastSave.isNew || hasNotice || detectCrisis(words ?? '')) {
+    let followed = log.lastSave;
+    return navigation.addListener('focus', () => {
+      const { lastSave, justSaved } = log;
+      if (lastSave === followed) return;
+      followed = lastSave;
+      if (justSaved && (lastSave?.isNew || hasNotice(justSaved))) {
         list.current?.scrollToOffset({ offset: 0, animated: false });
       }
-    }
-    if (navigation.isFocused()) follow();
-    return navigation.addListener('focus', follow);
-  }, [navigation, lastSave, words, hasNotice]);
+    });
+  }, [navigation, log, hasNotice]);
   return list;
 }
