@@ -21,8 +21,10 @@ export const LOCK = 'lock';
 /**
  * Where a device notes whose records it kept through a restore, without keeping their address.
  * @param {User} user
+ * @param {string} [identityKey] Names someone with no address, who signs in with Apple or Google.
  */
-const restoredKey = (user) => `restored/${derivedId(user.email ?? user.id)}`;
+const restoredKey = (user, identityKey) =>
+  `restored/${derivedId(user.email ?? identityKey ?? user.id)}`;
 
 /** What lasts between sessions: the store, the clock, and who is signed in. */
 export class Device {
@@ -52,16 +54,22 @@ export class Device {
     });
   }
 
-  /** @param {Session} session */
-  async signIn({ token, user }) {
+  /** @param {Session & { identityKey?: string }} session */
+  async signIn({ token, user, identityKey }) {
     await this.platform.windows.exclusive(async () => {
+      const restored = restoredKey(user, identityKey);
       /** @type {string | undefined} */
-      const formerId = await this.storage.get(restoredKey(user));
+      const formerId = await this.storage.get(restored);
       const adopts = formerId !== undefined && formerId !== user.id;
       const adopted = adopts ? await adoptRecords(this.storage, formerId, user.id) : {};
       await this.platform.secrets.remove(LOCK);
       await this.platform.secrets.set(TOKEN, token);
-      await this.storage.write({ ...adopted, [restoredKey(user)]: null, [USER]: user });
+      await this.storage.write({
+        ...adopted,
+        [restored]: null,
+        [accountKeys(user.id).identity]: identityKey ?? null,
+        [USER]: user,
+      });
     });
     this.platform.windows.announce('session');
   }
@@ -113,7 +121,7 @@ export class Device {
    * @param {Ending} ending
    */
   async erase(user, ending) {
-    const { all, outbox, kept, pages, state } = accountKeys(user.id);
+    const { all, outbox, kept, pages, state, identity } = accountKeys(user.id);
     const spared = {
       unauthorized: [outbox, kept],
       server_restored: [outbox, kept, pages, state],
@@ -121,9 +129,10 @@ export class Device {
       account_deleted: [],
     }[ending];
     const keys = await this.storage.keys(all);
+    const restored = restoredKey(user, await this.storage.get(identity));
     await this.storage.write({
       ...removing(keys.filter((key) => !spared.some((prefix) => key.startsWith(prefix)))),
-      [restoredKey(user)]: ending === 'server_restored' ? user.id : null,
+      [restored]: ending === 'server_restored' ? user.id : null,
       [USER]: null,
     });
   }

@@ -9,6 +9,7 @@ export function accountKeys(userId) {
     state: `${all}state`,
     pages: `${all}page/`,
     cache: `${all}cache/`,
+    identity: `${all}cache/identityKey`,
     outbox: `${all}outbox/`,
     kept: `${all}kept/`,
   };

@@ -6,6 +6,8 @@ import { backUpServer, restoreServer } from '../support/backups.js';
 import { startServer } from '../support/server.js';
 import { sampleChange } from '../support/serverRecords.js';
 import { SimulatedDevice } from '../support/simulatedDevice.js';
+import { startGoogle } from '../support/vendors/signIn.js';
+import { withVendor } from '../support/vendors/withVendor.js';
 
 let server;
 before(async () => (server = await startServer()));
@@ -174,6 +176,29 @@ test('an account made after the backup gets its records and drafts back under it
     assert.ok(!JSON.stringify([...device.stored]).includes(formerId));
   }
   assert.equal(await phone.account.kept.get('draft'), 'Half a thought');
+});
+
+test('an account with no address, made after the backup, goes back to its own identity only', async (t) => {
+  const { server: own, vendor } = await withVendor(t, startServer, startGoogle);
+  const phone = new SimulatedDevice(own);
+  async function signIn(sub) {
+    const proof = await vendor.proof({ sub, email: undefined });
+    await phone.useSession((await own.client().post('/v1/auth/google', proof)).body);
+    await phone.sync();
+  }
+  const file = await backUpServer(own);
+  await signIn('owner');
+  assert.equal(phone.account.session.user.email, null);
+  await add(phone, 'journal', { body: 'Only copy' });
+  await phone.sync();
+
+  await restoreServer(own, file);
+  await assert.rejects(phone.sync(), { code: 'server_restored' });
+  await signIn('someone else');
+  await assertEntries([phone], []);
+  await phone.signOut('signed_out');
+  await signIn('owner');
+  await assertEntries([phone], ['Only copy']);
 });
 
 for (const when of ['before', 'after']) {

@@ -77,8 +77,8 @@ export class SimulatedDevice {
     return this.useSession(await this.server.signIn(email));
   }
 
-  async useSession({ token, user }) {
-    await new Device(this.platform()).signIn({ token, user });
+  async useSession(session) {
+    await new Device(this.platform()).signIn(session);
     return this.launch();
   }
 

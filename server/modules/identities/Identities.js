@@ -1,4 +1,5 @@
 import { ApiError } from '../../errors.js';
+import { hashOf } from '../../hash.js';
 import { Apple } from '../../providers/apple.js';
 import { Google } from '../../providers/google.js';
 import { IdentityRefused } from '../../providers/identityTokens.js';
@@ -51,7 +52,8 @@ export class Identities {
     const userId = await this.#db
       .transaction()
       .execute((trx) => this.#accountFor(trx, provider, identity));
-    return this.#context.services.accounts.sessions.start(userId);
+    const session = await this.#context.services.accounts.sessions.start(userId);
+    return { ...session, identityKey: hashOf(provider, identity.subject) };
   }
 
   /**

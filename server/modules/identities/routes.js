@@ -12,6 +12,11 @@ const appleProof = googleProof.extend({
   authorizationCode: line(1024),
 });
 
+const identityKey = z
+  .string()
+  .describe('The same for this identity even if its account is remade.');
+const response = { 200: signedIn.extend({ identityKey }) };
+
 /** @type {import('../index.js').Module['routes']} */
 export const routes = (app, { services: { identities }, limits }) => {
   const config = { public: true };
@@ -32,7 +37,7 @@ export const routes = (app, { services: { identities }, limits }) => {
     '/v1/auth/apple',
     {
       config,
-      schema: { summary: 'Sign in with Apple', body: appleProof, response: { 200: signedIn } },
+      schema: { summary: 'Sign in with Apple', body: appleProof, response },
     },
     async (request) => {
       await limits.take(SIGN_INS, clientOf(request));
@@ -44,7 +49,7 @@ export const routes = (app, { services: { identities }, limits }) => {
     '/v1/auth/google',
     {
       config,
-      schema: { summary: 'Sign in with Google', body: googleProof, response: { 200: signedIn } },
+      schema: { summary: 'Sign in with Google', body: googleProof, response },
     },
     async (request) => {
       await limits.take(SIGN_INS, clientOf(request));
