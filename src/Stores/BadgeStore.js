@@ -15,6 +15,8 @@ import { toIso } from '#core/time.js';
 /** @import { Edit } from '../Services/stageEdit.js' */
 /** @import { AccountStores } from './AccountStores.js' */
 
+const RETRY_TIME = 10_000;
+
 /** Awards each badge once, as soon as it is due, and knows which one comes next. */
 export class BadgeStore {
   /**
@@ -23,11 +25,15 @@ export class BadgeStore {
    */
   fresh = [];
 
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  retry = undefined;
+
   /** @param {AccountStores} stores */
   constructor(stores) {
     this.stores = stores;
     makeAutoObservable(this, {
       stores: false,
+      retry: false,
       fresh: observableRef,
       next: computedStruct,
       due: computedStruct,
@@ -38,6 +44,7 @@ export class BadgeStore {
         (due) => void this.award(due),
       ),
     );
+    stores.onClose(() => clearTimeout(this.retry));
   }
 
   /** When each badge was earned, by its id. */
@@ -103,12 +110,15 @@ export class BadgeStore {
 
   /** @param {{ badge: Badge, earnedAt: string | null }[]} due */
   async award(due) {
+    clearTimeout(this.retry);
     if (due.length === 0) return;
     try {
       await this.stores.records.saveAll(this.awards(due));
       runInAction(() => (this.fresh = [...this.fresh, ...due.map(({ badge }) => badge.id)]));
     } catch (error) {
+      if (this.stores.account.local.closed) return;
       this.stores.sync.setError(/** @type {Error} */ (error));
+      this.retry = setTimeout(() => void this.award(this.due), RETRY_TIME);
     }
   }
 

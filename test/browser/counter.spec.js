@@ -1,5 +1,6 @@
 import { DAY, toIso, wallTime } from '#core/time.js';
 import { daysAgo, expect, signInOnScreen, test } from '../support/browser.js';
+import { setStorageFull, stopTimers } from '../support/logs.js';
 import { counter, press } from '../support/page.js';
 
 const dateIn = (timezone, days) => toIso(wallTime(Date.now(), timezone) + days * DAY).slice(0, 10);
@@ -166,4 +167,24 @@ test('three days of logs check in, and earn the streak badge with an animation u
       );
     await expect.poll(() => fresh.evaluate(isAnimated)).toBe(reducedMotion !== 'reduce');
   }
+});
+
+test('a badge that cannot be written is awarded once there is room again', async ({
+  signUp,
+  openApp,
+}) => {
+  const page = await openApp(await signUp());
+  await expect(earned(page)).toHaveCount(3);
+  await page.route('**/v1/**', (route) => route.abort());
+  await stopTimers(page);
+  await setStorageFull(page, true);
+  await page.clock.fastForward(4 * DAY);
+  await expect(counter(page)).toHaveAccessibleName(/14 days/);
+  await expect
+    .poll(() => page.evaluate(() => globalThis.refusedWrites))
+    .toContainEqual(expect.stringContaining('/badge/'));
+
+  await setStorageFull(page, false);
+  await page.clock.runFor(10_000);
+  await expect(page.getByText('New badge: 14 days')).toBeVisible();
 });

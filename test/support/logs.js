@@ -32,7 +32,8 @@ export function setStorageFull(page, full) {
   return page.evaluate((full) => {
     const store = IDBObjectStore.prototype;
     window.workingPut ??= store.put;
-    const refuse = () => {
+    const refuse = (_value, key) => {
+      (window.refusedWrites ??= []).push(key);
       throw new DOMException('Full', 'QuotaExceededError');
     };
     store.put = full ? refuse : window.workingPut;
