@@ -9,9 +9,9 @@ import { useUnloadWarning } from './controls/useUnloadWarning';
 /**
  * Asks before Back or a reload throws away what was entered. A form that is done leaves with
  * `popTo`, which passes.
- * @param {{ unsaved: boolean }} props
+ * @param {{ unsaved: boolean, onLeave?: () => void }} props
  */
-export function LeaveGuard({ unsaved }) {
+export function LeaveGuard({ unsaved, onLeave }) {
   const navigation = useNavigation();
   const [held, setHeld] = useState(/** @type {NavigationAction | null} */ (null));
   useUnloadWarning(unsaved);
@@ -27,7 +27,10 @@ export function LeaveGuard({ unsaved }) {
       confirmTitle={common.leave.confirm}
       cancelTitle={common.leave.stay}
       danger
-      onConfirm={() => held && navigation.dispatch(held)}
+      onConfirm={() => {
+        onLeave?.();
+        if (held) navigation.dispatch(held);
+      }}
       onClose={() => setHeld(null)}
     />
   );

@@ -32,10 +32,11 @@ function refusalOf(thrown, names) {
  * @template {object} Values
  * @param {Values | (() => Values)} initialValues
  * @param {(values: Values) => unknown} onSubmit Refuses by throwing.
+ * @param {Partial<Values>} [resumed] Changes to start with.
  */
-export function useForm(initialValues, onSubmit) {
+export function useForm(initialValues, onSubmit, resumed) {
   const [initial, setInitial] = useState(initialValues);
-  const [values, setValues] = useState(initial);
+  const [values, setValues] = useState({ ...initial, ...resumed });
   const [refusal, setRefusal] = useState(NO_REFUSAL);
   const [refusals, setRefusals] = useState(0);
   const { busy, during, isRunning } = useBusy();
@@ -90,10 +91,12 @@ export function useForm(initialValues, onSubmit) {
   }
 
   const names = /** @type {(keyof Values)[]} */ (Object.keys(values));
-  const dirty = names.some(
-    (name) =>
-      values[name] !== initial[name] &&
-      JSON.stringify(values[name]) !== JSON.stringify(initial[name]),
-  );
-  return { values, set, field, submit, reset, dirty, busy, error: refusal.error };
+  /** @type {Partial<Values>} */
+  const changes = {};
+  for (const name of names) {
+    const [now, before] = [values[name], initial[name]];
+    if (now !== before && JSON.stringify(now) !== JSON.stringify(before)) changes[name] = now;
+  }
+  const dirty = Object.keys(changes).length > 0;
+  return { values, changes, set, field, submit, reset, dirty, busy, error: refusal.error };
 }

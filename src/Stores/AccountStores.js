@@ -2,6 +2,7 @@ import { BadgeStore } from './BadgeStore.js';
 import { ChatStore } from './ChatStore.js';
 import { CheckInStore } from './CheckInStore.js';
 import { CravingStore } from './CravingStore.js';
+import { DraftStore } from './DraftStore.js';
 import { JournalStore } from './JournalStore.js';
 import { LessonStore } from './LessonStore.js';
 import { LockStore } from './LockStore.js';
@@ -48,6 +49,7 @@ export class AccountStores {
     this.me = new UserStore(this);
     this.records = new RecordStore(this);
     this.sync = new SyncStore(this);
+    this.drafts = new DraftStore(this);
     this.sobriety = new SobrietyStore(this);
     this.checkIn = new CheckInStore(this);
     this.badges = new BadgeStore(this);

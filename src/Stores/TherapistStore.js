@@ -12,16 +12,12 @@ import { Resource } from './Resource.js';
  */
 
 const OWN_PROFILE = '/v1/me/therapist-profile';
-const DRAFT = 'therapistDraft';
 
 /** The verified therapists and, for a therapist, their own profile. Changes need a connection. */
 export class TherapistStore {
-  /** @type {ProfileDraft | null} */
-  draft = null;
-
   /** @param {AccountStores} stores */
   constructor(stores) {
-    const { api, cache, kept } = stores;
+    const { api, cache } = stores;
     this.stores = stores;
     /** @type {Resource<{ therapists: Therapist[] }>} */
     this.directory = new Resource(() => api.get('/v1/therapists'), {
@@ -30,10 +26,7 @@ export class TherapistStore {
     });
     /** @type {Resource<{ profile: TherapistProfile | null }>} */
     this.own = new Resource(() => api.get(OWN_PROFILE), { shelf: cache, name: 'therapistProfile' });
-    stores.onOpen(async () => {
-      this.draft = (await kept.get(DRAFT)) ?? null;
-      await this.own.restore();
-    });
+    stores.onOpen(() => this.own.restore());
     stores.onResume(() => this.refresh());
   }
 
@@ -63,17 +56,10 @@ export class TherapistStore {
     return { uri: platform.serverUrl + photoUrl, headers };
   }
 
-  /** @param {ProfileDraft | null} draft */
-  keepDraft(draft) {
-    this.draft = draft;
-    return this.stores.kept.set(DRAFT, draft);
-  }
-
   /** @param {ProfileDraft} draft */
   async save(draft) {
     /** @type {{ profile: TherapistProfile }} */
     const saved = await this.stores.api.request('PUT', OWN_PROFILE, validate(therapistForm, draft));
-    await this.keepDraft(null);
     await this.own.set(saved);
   }
 

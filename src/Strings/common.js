@@ -21,6 +21,11 @@ export const common = {
     if (!number) return `Try ${url.replace(/^mailto:/, '')} on another device.`;
     return `${scheme === 'tel' ? 'Call' : 'Text'} ${decodeURIComponent(number)} from any phone.`;
   },
+  draft: {
+    resumed: 'These are your unsaved changes from last time.',
+    discard: 'Discard them',
+    failed: 'This device could not keep a draft. Save before you leave this screen.',
+  },
   leave: {
     title: 'Leave without saving?',
     message: 'What you have entered here will not be kept.',

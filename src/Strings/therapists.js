@@ -42,9 +42,6 @@ export const therapists = {
     licenceNo: 'Licence number',
     licenceHint: 'With the body that issued it. Members never see this.',
     submit: 'Send for verification',
-    restored: 'These are your unsaved changes from last time.',
-    discard: 'Discard them',
-    notKept: 'This device could not keep a draft. Save before you leave this screen.',
     recheckTitle: 'This needs verifying again',
     recheck:
       'Your name or licence number has changed. Once you save, you are not listed and cannot reply until our team has checked it.',

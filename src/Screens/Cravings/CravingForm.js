@@ -3,18 +3,19 @@ import { LIMITS } from '#core/records/types.js';
 import { ValidationError } from '#core/validation.js';
 import { ChoiceField } from '../../Components/ChoiceField.js';
 import { DeleteButton } from '../../Components/DeleteButton.js';
+import { DraftNotice } from '../../Components/DraftNotice.js';
 import { LeaveGuard } from '../../Components/LeaveGuard.js';
 import { SaveBar } from '../../Components/SaveBar.js';
 import { Screen } from '../../Components/Screen.js';
 import { SliderField } from '../../Components/SliderField.js';
 import { TextField } from '../../Components/TextField.js';
-import { useForm } from '../../Components/useForm.js';
 import { useStores } from '../../Stores/context.js';
 import { cravings as strings } from '../../Strings/cravings.js';
 import { logs } from '../../Strings/logs.js';
 import { CrisisNotice } from '../Help/CrisisNotice.js';
 import { WhenField } from '../Logs/WhenField.js';
 import { backToTab, useAppNavigation } from '../navigation.js';
+import { useDraftedForm } from '../useDraftedForm.js';
 import { wordsOf } from './AfterSave.js';
 import { TriggerField } from './TriggerField.js';
 
@@ -35,7 +36,8 @@ export function CravingForm({ craving, occurredAt, fromUrge }) {
 
   // Saving again, by a second tap or after a failure further on, changes the same craving.
   const saved = useRef(craving);
-  const form = useForm(
+  const form = useDraftedForm(
+    { name: `cravingDraft/${craving?.id ?? 'new'}`, words: ['trigger', 'location', 'notes'] },
     {
       intensity: craving?.intensity ?? 5,
       trigger: craving?.trigger ?? '',
@@ -54,6 +56,7 @@ export function CravingForm({ craving, occurredAt, fromUrge }) {
 
   return (
     <Screen footer={<SaveBar title={craving ? logs.saveChanges : text.save} form={form} />}>
+      <DraftNotice form={form} />
       <SliderField
         label={text.intensity}
         min={1}
@@ -76,10 +79,10 @@ export function CravingForm({ craving, occurredAt, fromUrge }) {
       {craving && (
         <DeleteButton
           title={text.remove}
-          onPress={() => cravings.log.remove(craving.id).then(showLog)}
+          onPress={() => cravings.log.remove(craving.id).then(form.draft.discard).then(showLog)}
         />
       )}
-      <LeaveGuard unsaved={form.dirty} />
+      <LeaveGuard unsaved={form.dirty} onLeave={form.draft.discard} />
     </Screen>
   );
 }

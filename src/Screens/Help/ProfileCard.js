@@ -3,30 +3,32 @@ import { Banner } from '../../Components/Banner.js';
 import { Button } from '../../Components/Button.js';
 import { Card } from '../../Components/Card.js';
 import { Dialog } from '../../Components/Dialog.js';
+import { DraftNotice } from '../../Components/DraftNotice.js';
 import { LeaveGuard } from '../../Components/LeaveGuard.js';
 import { Row } from '../../Components/Row.js';
 import { Text } from '../../Components/Text.js';
-import { useForm } from '../../Components/useForm.js';
 import { common } from '../../Strings/common.js';
 import { urge } from '../../Strings/help.js';
+import { useDraftedForm } from '../useDraftedForm.js';
 
 /** @import { ReactNode } from 'react' */
 
 /**
- * Part of the profile, shown on the calm screen and edited in a dialog. The form outlives the
- * dialog, so closing it loses nothing that was typed.
+ * Part of the profile, shown on the calm screen and edited in a dialog. Closing the dialog or the
+ * screen loses nothing that was typed.
  * @template {object} Values
  * @param {{
  *   text: { title: string, empty: string, add: string, editLabel: string },
+ *   draftName: import('../../Stores/DraftStore.js').DraftName,
  *   saved: Values,
  *   onSave: (values: Values) => Promise<unknown>,
- *   renderFields: (form: ReturnType<typeof useForm<Values>>) => ReactNode,
+ *   renderFields: (form: ReturnType<typeof useDraftedForm<Values>>) => ReactNode,
  *   children: ReactNode,
  * }} props With no children it invites the person to fill it in.
  */
-export function ProfileCard({ text, saved, onSave, renderFields, children }) {
+export function ProfileCard({ text, draftName, saved, onSave, renderFields, children }) {
   const [editing, setEditing] = useState(false);
-  const form = useForm(saved, async (values) => {
+  const form = useDraftedForm({ name: draftName }, saved, async (values) => {
     await onSave(values);
     form.reset(values);
     setEditing(false);
@@ -63,11 +65,12 @@ export function ProfileCard({ text, saved, onSave, renderFields, children }) {
         <Text variant="small" tone="muted">
           {urge.private}
         </Text>
+        <DraftNotice form={form} />
         {renderFields(form)}
         <Banner tone="danger" message={form.error} />
         <Button title={common.save} onPress={form.submit} />
       </Dialog>
-      <LeaveGuard unsaved={form.dirty} />
+      <LeaveGuard unsaved={form.dirty && form.draft.failed} />
     </Card>
   );
 }

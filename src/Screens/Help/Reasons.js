@@ -14,6 +14,7 @@ export const Reasons = observer(function Reasons() {
   return (
     <ProfileCard
       text={text}
+      draftName="reasonsDraft"
       saved={{ reasons }}
       onSave={(values) => sobriety.update(values)}
       renderFields={(form) => (

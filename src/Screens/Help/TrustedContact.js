@@ -17,6 +17,7 @@ export const TrustedContact = observer(function TrustedContact() {
   return (
     <ProfileCard
       text={text}
+      draftName="contactDraft"
       saved={{ contactName, contactPhone }}
       onSave={(values) => sobriety.update(values)}
       renderFields={(form) => (

@@ -7,16 +7,17 @@ import { ValidationError } from '#core/validation.js';
 import { Banner } from '../../Components/Banner.js';
 import { Button } from '../../Components/Button.js';
 import { DateTimeField } from '../../Components/DateTimeField.js';
+import { DraftNotice } from '../../Components/DraftNotice.js';
 import { LeaveGuard } from '../../Components/LeaveGuard.js';
 import { Screen } from '../../Components/Screen.js';
 import { SwitchField } from '../../Components/SwitchField.js';
 import { TextField } from '../../Components/TextField.js';
-import { useForm } from '../../Components/useForm.js';
 import { useStores } from '../../Stores/context.js';
 import { home } from '../../Strings/home.js';
 import { CrisisNotice } from '../Help/CrisisNotice.js';
 import { backToTab, useAppNavigation } from '../navigation.js';
 import { ResetAudience } from '../Supporters/ResetAudience.js';
+import { useDraftedForm } from '../useDraftedForm.js';
 
 const text = home.reset;
 
@@ -31,7 +32,8 @@ const text = home.reset;
 export const ResetScreen = observer(function ResetScreen() {
   const { sobriety, clock } = useStores();
   const navigation = useAppNavigation();
-  const form = useForm(
+  const form = useDraftedForm(
+    { name: 'resetDraft', words: ['note'] },
     /** @returns {Values} */
     () => {
       const now = toIso(clock.now());
@@ -47,6 +49,7 @@ export const ResetScreen = observer(function ResetScreen() {
     <Screen footer={<Button title={text.confirm} onPress={form.submit} />}>
       <Banner icon={Sprout} title={text.headline} message={text.kindWords} />
       <ResetAudience />
+      <DraftNotice form={form} />
       <Banner tone="danger" message={form.error} />
       <DateTimeField
         label={text.newStart}
@@ -77,7 +80,7 @@ export const ResetScreen = observer(function ResetScreen() {
         kind="quiet"
         onPress={() => navigation.replace('CorrectDate')}
       />
-      <LeaveGuard unsaved={form.values.note !== ''} />
+      <LeaveGuard unsaved={form.values.note !== ''} onLeave={form.draft.discard} />
     </Screen>
   );
 });

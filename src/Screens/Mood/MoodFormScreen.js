@@ -1,9 +1,9 @@
 import { detectCrisis } from '#core/index.js';
 import { DeleteButton } from '../../Components/DeleteButton.js';
+import { DraftNotice } from '../../Components/DraftNotice.js';
 import { LeaveGuard } from '../../Components/LeaveGuard.js';
 import { SaveBar } from '../../Components/SaveBar.js';
 import { Screen } from '../../Components/Screen.js';
-import { useForm } from '../../Components/useForm.js';
 import { useStores } from '../../Stores/context.js';
 import { logs } from '../../Strings/logs.js';
 import { mood as text } from '../../Strings/mood.js';
@@ -11,6 +11,7 @@ import { CrisisNotice } from '../Help/CrisisNotice.js';
 import { Opened } from '../Logs/Opened.js';
 import { WhenField } from '../Logs/WhenField.js';
 import { backToTab, useAppNavigation } from '../navigation.js';
+import { useDraftedForm } from '../useDraftedForm.js';
 import { MoodFields } from './MoodFields.js';
 
 /** @param {import('../navigation.js').ScreenProps<{ id: string }>} props */
@@ -35,7 +36,8 @@ function MoodForm({ mood }) {
     else backToTab(navigation, 'Mood');
   }
 
-  const form = useForm(
+  const form = useDraftedForm(
+    { name: `moodDraft/${mood.id}`, words: ['why'] },
     {
       emotionId: mood.emotionId,
       intensity: mood.intensity,
@@ -48,8 +50,15 @@ function MoodForm({ mood }) {
     },
   );
 
+  async function remove() {
+    await log.remove(mood.id);
+    form.draft.discard();
+    leave();
+  }
+
   return (
     <Screen footer={<SaveBar title={logs.saveChanges} form={form} />}>
+      <DraftNotice form={form} />
       <MoodFields
         emotion={form.field('emotionId')}
         intensity={form.field('intensity')}
@@ -57,8 +66,8 @@ function MoodForm({ mood }) {
       />
       <CrisisNotice text={form.values.why} />
       <WhenField timezone={mood.timezone} {...form.field('loggedAt')} />
-      <DeleteButton title={text.remove} onPress={() => log.remove(mood.id).then(() => leave())} />
-      <LeaveGuard unsaved={form.dirty} />
+      <DeleteButton title={text.remove} onPress={remove} />
+      <LeaveGuard unsaved={form.dirty} onLeave={form.draft.discard} />
     </Screen>
   );
 }

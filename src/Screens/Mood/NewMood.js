@@ -2,27 +2,29 @@ import { observer } from 'mobx-react';
 import { toIso } from '#core/time.js';
 import { ValidationError } from '#core/validation.js';
 import { useUnloadWarning } from '../../Components/controls/useUnloadWarning';
+import { DraftNotice } from '../../Components/DraftNotice.js';
 import { SaveBar } from '../../Components/SaveBar.js';
-import { useForm } from '../../Components/useForm.js';
 import { useStores } from '../../Stores/context.js';
 import { mood as text } from '../../Strings/mood.js';
 import { CrisisNotice } from '../Help/CrisisNotice.js';
+import { useDraftedForm } from '../useDraftedForm.js';
 import { MoodFields } from './MoodFields.js';
 
 const BLANK = { emotionId: '', intensity: 3, why: '' };
 
 export const NewMood = observer(function NewMood() {
   const { moods, clock } = useStores();
-  const form = useForm(BLANK, async (values) => {
+  const form = useDraftedForm({ name: 'moodDraft/new', words: ['why'] }, BLANK, async (values) => {
     // The second tap of a double tap finds the form already cleared.
     if (!values.emotionId && moods.log.announcesSave) return;
     if (!values.emotionId) throw new ValidationError({ emotionId: text.noEmotion });
     await moods.log.save({ ...values, loggedAt: toIso(clock.now()) });
     form.reset();
   });
-  useUnloadWarning(form.values.why !== '');
+  useUnloadWarning(form.draft.failed);
   return (
     <>
+      <DraftNotice form={form} />
       <MoodFields
         emotion={form.field('emotionId')}
         intensity={form.field('intensity')}

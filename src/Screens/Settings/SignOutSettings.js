@@ -10,11 +10,11 @@ import { useStores } from '../../Stores/context.js';
 import { settings } from '../../Strings/settings.js';
 
 export const SignOutSettings = observer(function SignOutSettings() {
-  const { me, session, sync, records, journal, chat, urge, therapists } = useStores();
+  const { me, session, sync, records, journal, chat, urge, drafts } = useStores();
   const [asking, setAsking] = useState(/** @type {'here' | 'everywhere' | null} */ (null));
   const everywhere = asking === 'everywhere';
-  const drafts = journal.draftCount + urge.unfinished.length + (therapists.draft ? 1 : 0);
-  const unsent = records.unsent.length + chat.unsentCount + drafts;
+  const unfinished = journal.draftCount + urge.unfinished.length + drafts.byName.size;
+  const unsent = records.unsent.length + chat.unsentCount + unfinished;
 
   /** @param {'here' | 'everywhere'} where */
   function ask(where) {

@@ -1,15 +1,15 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { observer } from 'mobx-react';
-import { useEffect, useState } from 'react';
 import { credentialsOf, THERAPIST_LIMITS } from '#core/therapists.js';
 import { Banner } from '../../Components/Banner.js';
 import { Button } from '../../Components/Button.js';
+import { DraftNotice } from '../../Components/DraftNotice.js';
 import { Screen } from '../../Components/Screen.js';
 import { TextField } from '../../Components/TextField.js';
-import { useForm } from '../../Components/useForm.js';
 import { useStores } from '../../Stores/context.js';
 import { common } from '../../Strings/common.js';
 import { therapists as strings } from '../../Strings/therapists.js';
+import { useDraftedForm } from '../useDraftedForm.js';
 import { PhotoField } from './PhotoField.js';
 
 /** @import { TherapistProfile } from '#core/therapists.js' */
@@ -36,30 +36,13 @@ export const TherapistForm = observer(
   function TherapistForm({ onSaved }) {
     const { therapists } = useStores();
     const { profile } = therapists;
-    const [stored] = useState(() => valuesOf(profile));
-    const [restored, setRestored] = useState(therapists.draft !== null);
-    const [draftFailed, setDraftFailed] = useState(false);
-    const form = useForm({ ...stored, ...therapists.draft }, async (values) => {
+    const form = useDraftedForm({ name: 'therapistDraft' }, valuesOf(profile), async (values) => {
       await therapists.save(values);
       onSaved?.();
     });
 
-    const { values } = form;
-    useEffect(() => {
-      const isEdited = JSON.stringify(values) !== JSON.stringify(stored);
-      therapists.keepDraft(isEdited ? values : null).then(
-        () => setDraftFailed(false),
-        () => setDraftFailed(true),
-      );
-    }, [therapists, values, stored]);
-
-    function discard() {
-      form.reset(stored);
-      setRestored(false);
-    }
-
     const needsRecheck =
-      profile?.status === 'verified' && credentialsOf(profile) !== credentialsOf(values);
+      profile?.status === 'verified' && credentialsOf(profile) !== credentialsOf(form.values);
     const saveTitle = needsRecheck ? text.saveAndRecheck : common.save;
     return (
       <Screen
@@ -73,10 +56,7 @@ export const TherapistForm = observer(
         {!profile && (
           <Banner icon={Stethoscope} title={text.setupTitle} message={text.setupMessage} />
         )}
-        {profile && restored && (
-          <Banner message={text.restored} action={{ title: text.discard, onPress: discard }} />
-        )}
-        {draftFailed && <Banner tone="danger" message={text.notKept} />}
+        <DraftNotice form={form} />
         <PhotoField storedUrl={profile?.photoUrl ?? null} {...form.field('photo')} />
         <TextField
           label={text.name}
