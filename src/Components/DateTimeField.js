@@ -81,6 +81,6 @@ export function DateTimeField({ value, onChange, timezone, dateLabel, timeLabel,
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 3, flexShrink: 1, flexBasis: scaled(152) },
-  time: { flexGrow: 2, flexShrink: 1, flexBasis: scaled(128) },
+  date: { flexGrow: 3, flexShrink: 1, flexBasis: scaled(146) },
+  time: { flexGrow: 2, flexShrink: 1, flexBasis: scaled(134) },
 });

@@ -22,7 +22,7 @@ export const common = {
     return `${scheme === 'tel' ? 'Call' : 'Text'} ${decodeURIComponent(number)} from any phone.`;
   },
   draft: {
-    resumed: 'These are your unsaved changes from last time.',
+    resumed: 'Your unsaved changes are back.',
     discard: 'Discard them',
     failed: 'This device could not keep a draft. Save before you leave this screen.',
   },

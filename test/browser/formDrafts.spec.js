@@ -3,7 +3,7 @@ import { writeBrowserStore } from '../support/fixtures.js';
 import { row, setStorageFull } from '../support/logs.js';
 import { anotherTab, button, counter, openTab, press, storedText } from '../support/page.js';
 
-const notice = (page) => page.getByText('These are your unsaved changes');
+const notice = (page) => page.getByText('Your unsaved changes are back');
 const expectStored = (page, text) => expect.poll(() => storedText(page)).toContain(text);
 const expectNoDraft = (page) => expect.poll(() => storedText(page)).not.toMatch(/Draft/);
 
