@@ -40,6 +40,29 @@ onEachDatabase(({ startServer }) => {
     assert.deepEqual({ ...again, serverTime: 0 }, { ...first, serverTime: 0 });
   });
 
+  test('a large push that looks new never writes over a stored record', async () => {
+    const ann = await server.signIn();
+    const [mood, entry] = [sampleChange('mood', { updatedAt: at(5) }), sampleChange('journal')];
+    const rivals = [
+      edit(entry, { body: 'Winner', updatedAt: at(2) }, { baseUpdatedAt: null }),
+      edit(entry, { body: 'Loser', updatedAt: at(1) }, { baseUpdatedAt: null }),
+    ];
+    await ann.sync([mood, ...rivals]);
+
+    const older = edit(mood, { intensity: 1, updatedAt: at(4) });
+    const pushed = await ann.sync([...many(200, 'craving'), ...rivals, older]);
+    assert.deepEqual(statusesOf(pushed).slice(199), [
+      'applied',
+      'applied',
+      'superseded',
+      'superseded',
+    ]);
+    const { records, cursor } = await pullAll(ann);
+    assert.equal(records.length, 203);
+    assert.equal(records.find(({ id }) => id === mood.record.id).intensity, 3);
+    assert.match(cursor, /\.203$/);
+  });
+
   test('changes to one record settle in order, and the newest wins', async () => {
     const ann = await server.signIn();
     const mood = sampleChange('mood');

@@ -1,5 +1,6 @@
 import { timeOf } from '#core/records/types.js';
 import { settle } from '#core/sync/settle.js';
+import { isDuplicateKey } from '../../db/faults.js';
 import { addRows, addToCounters, putRows, readRows } from './queries.js';
 
 /** @import { RecordType, SyncedRecord } from '#core/records/types.js' */
@@ -19,8 +20,15 @@ import { addRows, addToCounters, putRows, readRows } from './queries.js';
  * @property {Row[]} rows The records this push changed, in order.
  */
 
+/** From this many records, looking each one up costs more than the rare second attempt. */
+const MANY = 100;
+
 /** @param {Key} key */
 const nameOf = ({ userId, type, id }) => `${userId} ${type} ${id}`;
+
+/** @param {Push} push */
+const keysOf = ({ userId, changes }) =>
+  changes.map(({ type, record }) => ({ userId, type, id: record.id }));
 
 /** The records that one transaction reads and changes, held in memory until it writes them. */
 class Draft {
@@ -28,11 +36,11 @@ class Draft {
   #rows = new Map();
   /** @type {Map<string, Row>} */
   #unsaved = new Map();
-  #foundAny = false;
   /** @type {Map<string, Written>} */
   written = new Map();
   /** @type {Map<string, number>} */
   counters = new Map();
+  foundAny = false;
   #store;
 
   /** @param {Store} store */
@@ -44,13 +52,13 @@ class Draft {
   async load(keys) {
     for (const row of await readRows(this.#store, keys)) {
       this.#rows.set(nameOf(row), row);
-      this.#foundAny = true;
+      this.foundAny = true;
     }
   }
 
-  async save() {
-    if (this.#unsaved.size === 0) return;
-    await (this.#foundAny ? putRows : addRows)(this.#store, [...this.#unsaved.values()]);
+  /** @param {typeof addRows} write */
+  async save(write) {
+    if (this.#unsaved.size > 0) await write(this.#store, [...this.#unsaved.values()]);
   }
 
   /**
@@ -130,21 +138,35 @@ class Draft {
 }
 
 /**
- * Settles any number of pushes in one transaction of three statements. A push from an account
- * that has just been deleted stores nothing, and its outcome is null.
+ * Settles any number of pushes in one transaction. A push from an account that has just been
+ * deleted stores nothing, and its outcome is null.
  * @param {Context} context
  * @param {Push[]} pushes
  * @returns {Promise<(Outcome | null)[]>}
  */
-export function writeGroup(context, pushes) {
+export async function writeGroup(context, pushes) {
+  const changes = pushes.flatMap((push) => push.changes);
+  if (changes.length >= MANY && changes.every(({ baseUpdatedAt }) => !baseUpdatedAt)) {
+    try {
+      return await transact(context, pushes, { presumeNew: true });
+    } catch (error) {
+      if (!isDuplicateKey(error)) throw error;
+    }
+  }
+  return transact(context, pushes, { presumeNew: false });
+}
+
+/**
+ * @param {Context} context
+ * @param {Push[]} pushes
+ * @param {{ presumeNew: boolean }} how Skips the look-up, and fails whole if a record is stored.
+ */
+function transact(context, pushes, { presumeNew }) {
   /** @type {Map<string, number>} */
   const expected = new Map();
   for (const { userId, changes } of pushes) {
     expected.set(userId, (expected.get(userId) ?? 0) + changes.length);
   }
-  const keys = pushes.flatMap(({ userId, changes }) =>
-    changes.map(({ type, record }) => ({ userId, type, id: record.id })),
-  );
 
   return context.db.transaction().execute(async (trx) => {
     const store = { db: trx, rowsOf: context.rowsOf };
@@ -157,7 +179,7 @@ export function writeGroup(context, pushes) {
     for (const { userId, counter } of bumped) {
       draft.counters.set(userId, counter - Number(expected.get(userId)));
     }
-    await draft.load(keys);
+    if (!presumeNew) await draft.load(pushes.flatMap(keysOf));
 
     const outcomes = [];
     for (const push of pushes) outcomes.push(await draft.apply(push, context.now()));
@@ -169,7 +191,7 @@ export function writeGroup(context, pushes) {
       }))
       .filter(({ amount }) => amount !== 0);
     if (corrections.length > 0) await addToCounters(store, corrections);
-    await draft.save();
+    await draft.save(draft.foundAny && !presumeNew ? putRows : addRows);
     if (draft.written.size > 0) {
       const written = [...draft.written.values()];
       for (const module of context.modules) await module.recordsWritten?.(trx, written, context);
