@@ -42,17 +42,22 @@ const SCREEN_OPTIONS = {
 export function RouteStack({ routes, passing, afresh, children }) {
   const linking = useMemo(() => linkingFor(routes), [routes]);
   const cover = useCover();
+  const theme = useNavigationTheme();
   return (
     <NavigationContainer
-      theme={useNavigationTheme()}
+      theme={theme}
       linking={passing ? undefined : linking}
       initialState={afresh ? { routes: [{ name: routes[0].name }] } : undefined}
       documentTitle={{ formatter: (options) => text.pageTitle(cover?.title ?? options?.title) }}
     >
       <Stack.Navigator
-        screenOptions={({ navigation }) => ({
+        screenOptions={({ navigation, route }) => ({
           ...SCREEN_OPTIONS,
-          ...cardOptions(!navigation.isFocused()),
+          ...cardOptions({
+            isCovered: !navigation.isFocused(),
+            isFirst: route.name === routes[0].name,
+            backgroundColor: theme.colors.background,
+          }),
         })}
         screenLayout={screenLayout}
       >
