@@ -14,8 +14,15 @@ export function postgresAdapter(url, log) {
   let listener;
   /** @type {Promise<unknown>} */
   let connecting = Promise.resolve();
+  let closed = false;
+
+  const stopListening = () => listener?.removeAllListeners('end').end();
 
   async function connect() {
+    // The adapter retries any refusal for ever, so after closing it is given no answer.
+    if (closed) return new Promise(() => {});
+    // It asks twice when a connection dies during LISTEN, and two would deliver everything twice.
+    void stopListening();
     const client = new pg.Client(connectionOptions(url)).on('error', ignoreLostConnection);
     listener = client;
     connecting = client.connect();
@@ -31,7 +38,8 @@ export function postgresAdapter(url, log) {
     /** Resolves when no connection is half open, so the adapter can stop without retrying it. */
     settled: () => connecting.then(() => listener?.query('select 1')).catch(ignoreLostConnection),
     async close() {
-      await Promise.all([listener?.removeAllListeners('end').end(), pool.end()]);
+      closed = true;
+      await Promise.all([stopListening(), pool.end()]);
     },
   };
 }

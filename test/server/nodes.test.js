@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+import pg from 'pg';
 import { z } from 'zod';
 import { MINUTE } from '#core/time.js';
 import { groupCommit } from '../../server/db/groupCommit.js';
@@ -101,6 +104,25 @@ test('without PostgreSQL the answer is 503, and all recovers with no restart', a
   const closed = socket.next('disconnect');
   await ann.post('/v1/auth/sign-out');
   assert.equal(await closed, 'io server disconnect');
+});
+
+test('a node that loses its connection as it starts to listen ends up with just one', async (t) => {
+  const { query } = pg.Client.prototype;
+  let hasDied = false;
+  t.mock.method(pg.Client.prototype, 'query', function (text, ...rest) {
+    if (hasDied || !String(text).startsWith('LISTEN')) return query.call(this, text, ...rest);
+    hasDied = true;
+    return query.call(this, 'select pg_terminate_backend(pg_backend_pid())');
+  });
+  const node = await startServer({ engine: 'postgres' });
+  t.after(node.stop);
+
+  // Within three seconds the adapter retries for the failed query, and again for the lost connection.
+  await eventually(() => hasDied);
+  await sleep(3500);
+  const listening = sql`
+    select pid from pg_stat_activity where datname = current_database() and query like 'LISTEN%'`;
+  await eventually(async () => (await listening.execute(node.db)).rows.length === 1);
 });
 
 test('calls made together share a commit, and one that fails spares the rest', async () => {
