@@ -36,7 +36,8 @@ function refusalOf(thrown, names) {
  */
 export function useForm(initialValues, onSubmit, resumed) {
   const [initial, setInitial] = useState(initialValues);
-  const [values, setValues] = useState({ ...initial, ...resumed });
+  // Until the first edit it is the very object that was given, which callers can test for.
+  const [values, setValues] = useState(resumed ? { ...initial, ...resumed } : initial);
   const [refusal, setRefusal] = useState(NO_REFUSAL);
   const [refusals, setRefusals] = useState(0);
   const { busy, during, isRunning } = useBusy();
