@@ -18,7 +18,7 @@ export function useDraftedForm({ name, words }, initialValues, onSubmit) {
 
   const isWorthKeeping = words ? words.some((field) => field in form.changes) : form.dirty;
   const json = JSON.stringify(isWorthKeeping ? form.changes : null);
-  const written = useRef(resumed ? '' : json);
+  const written = useRef(JSON.stringify(resumed ?? null));
   useEffect(() => {
     if (json === written.current) return;
     written.current = json;

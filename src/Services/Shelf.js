@@ -30,12 +30,15 @@ export class Shelf {
    * Every value whose name starts this way, by name.
    * @template T
    * @param {string} start
+   * @param {RegExp} [pattern] Names that do not also match this are not read.
    * @returns {Promise<Map<string, T>>}
    */
-  async entries(start) {
+  async entries(start, pattern) {
     await this.lastWrite;
+    const keys = await this.storage.keys(this.prefix + start);
+    const wanted = keys.filter((key) => pattern?.test(key.slice(this.prefix.length)) ?? true);
     /** @type {Map<string, T>} */
-    const values = await this.storage.read(await this.storage.keys(this.prefix + start));
+    const values = await this.storage.read(wanted);
     return new Map([...values].map(([key, value]) => [key.slice(this.prefix.length), value]));
   }
 

@@ -23,8 +23,8 @@ export class DraftStore {
 
   async load() {
     /** @type {Map<string, object>} */
-    const kept = await this.stores.kept.entries('');
-    runInAction(() => (this.byName = new Map([...kept].filter(([name]) => DRAFT_NAME.test(name)))));
+    const kept = await this.stores.kept.entries('', DRAFT_NAME);
+    runInAction(() => (this.byName = kept));
   }
 
   /**
