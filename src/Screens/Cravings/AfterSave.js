@@ -1,6 +1,5 @@
 import Sprout from 'lucide-react-native/icons/sprout';
 import { observer } from 'mobx-react';
-import { detectCrisis } from '#core/index.js';
 import { Banner } from '../../Components/Banner.js';
 import { Button } from '../../Components/Button.js';
 import { ListTop } from '../../Components/ListTop.js';
@@ -17,8 +16,7 @@ const text = strings.afterUse;
 export const wordsOf = (craving) => (craving ? `${craving.trigger}\n${craving.notes ?? ''}` : '');
 
 /** @param {import('#core/records/types.js').Craving} craving */
-export const hasNotice = (craving) =>
-  craving.outcome === 'used' || detectCrisis(wordsOf(craving)) !== null;
+export const wasUsed = (craving) => craving.outcome === 'used';
 
 /** What the craving that was just saved calls for: help, safety advice, the offer of a reset. */
 export const AfterSave = observer(function AfterSave() {
@@ -36,7 +34,7 @@ export const AfterSave = observer(function AfterSave() {
           </Row>
         </Banner>
       )}
-      {justSaved?.outcome === 'used' && <AfterUseNotice />}
+      {justSaved && wasUsed(justSaved) && <AfterUseNotice />}
     </ListTop>
   );
 });

@@ -2,7 +2,6 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { observer } from 'mobx-react';
-import { detectCrisis } from '#core/index.js';
 import { Button } from '../../Components/Button.js';
 import { EmptyState } from '../../Components/EmptyState.js';
 import { ListTop } from '../../Components/ListTop.js';
@@ -21,13 +20,10 @@ import { Filters } from './Filters.js';
 /** @param {{ title: string | null, body: string }} [entry] */
 export const wordsOf = (entry) => (entry ? `${entry.title ?? ''}\n${entry.body}` : '');
 
-/** @param {import('#core/records/types.js').JournalEntry} entry */
-const hasNotice = (entry) => detectCrisis(wordsOf(entry)) !== null;
-
 export function JournalScreen() {
   const { log } = useStores().journal;
   const { navigate } = useAppNavigation();
-  const list = useLogList(log, hasNotice);
+  const list = useLogList(log, wordsOf);
   return (
     <Screen
       scroll={false}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { detectCrisis } from '#core/index.js';
 import { virtualList } from '../../Components/controls/virtualList';
 import { space } from '../../Theme/index.js';
 
@@ -27,9 +28,10 @@ export const LOG_LIST = /** @type {const} */ ({
  * or a notice that must be seen. After any other edit it keeps its place.
  * @template {LogType} Type
  * @param {Logbook<Type>} log
- * @param {(saved: Records[Type]) => boolean} hasNotice
+ * @param {(saved: Records[Type]) => string} wordsOf What the help card reads.
+ * @param {(saved: Records[Type]) => boolean} [hasNotice] For any notice other than that card.
  */
-export function useLogList(log, hasNotice) {
+export function useLogList(log, wordsOf, hasNotice) {
   const list = useRef(/** @type {FlatList<Records[Type]> | null} */ (null));
   const navigation = useNavigation();
   useEffect(() => {
@@ -38,10 +40,11 @@ export function useLogList(log, hasNotice) {
       const { lastSave, justSaved } = log;
       if (lastSave === followed) return;
       followed = lastSave;
-      if (justSaved && (lastSave?.isNew || hasNotice(justSaved))) {
+      if (!justSaved) return;
+      if (lastSave?.isNew || hasNotice?.(justSaved) || detectCrisis(wordsOf(justSaved))) {
         list.current?.scrollToOffset({ offset: 0, animated: false });
       }
     });
-  }, [navigation, log, hasNotice]);
+  }, [navigation, log, wordsOf, hasNotice]);
   return list;
 }

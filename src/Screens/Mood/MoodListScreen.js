@@ -1,7 +1,6 @@
 import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 import { observer } from 'mobx-react';
 import { FlatList } from 'react-native';
-import { detectCrisis } from '#core/index.js';
 import { EmptyState } from '../../Components/EmptyState.js';
 import { ListTop } from '../../Components/ListTop.js';
 import { Screen } from '../../Components/Screen.js';
@@ -15,15 +14,15 @@ import { MoodRow } from './MoodRow.js';
 
 /** @import { MoodEntry } from '#core/records/types.js' */
 
-/** @param {MoodEntry} mood */
-const hasNotice = ({ why }) => detectCrisis(why ?? '') !== null;
+/** @param {MoodEntry} [mood] */
+const wordsOf = (mood) => mood?.why ?? '';
 
 /** @param {{ item: MoodEntry }} row */
 const renderItem = ({ item }) => <MoodRow mood={item} />;
 
 export const MoodListScreen = observer(function MoodListScreen() {
   const { log } = useStores().moods;
-  const list = useLogList(log, hasNotice);
+  const list = useLogList(log, wordsOf);
   return (
     <Screen scroll={false} toast={<LogToast log={log} />}>
       <WhenLoaded>
@@ -34,7 +33,7 @@ export const MoodListScreen = observer(function MoodListScreen() {
           renderItem={renderItem}
           ListHeaderComponent={
             <ListTop>
-              <CrisisNotice text={log.justSaved?.why ?? ''} />
+              <CrisisNotice text={wordsOf(log.justSaved)} />
             </ListTop>
           }
           ListEmptyComponent={<EmptyState icon={Smile} title={text.none} />}
